@@ -1,0 +1,77 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tooling = ['./dev', './test', './bench'];
+const drawing = ['screens', 'components', 'navigation', 'hooks', 'context', 'theme'].map(
+  (folder) => `./src/${folder}`,
+);
+
+/** Imports point one way: screens → store → api, device; anything → domain. */
+const zones = [
+  { target: './domain', from: ['./src', './server', ...tooling] },
+  { target: './server', from: ['./src', ...tooling] },
+  { target: ['./src', './App.tsx', './index.ts'], from: ['./server', ...tooling] },
+  { target: ['./src/api', './src/device'], from: ['./src/store', './src/screens'] },
+  { target: ['./src/api', './src/store'], from: drawing },
+  { target: './src/components', from: './src/screens' },
+  { target: './src/components/ui', from: ['./src/store', './src/api'] },
+  { target: './src/screens', from: './src/api', except: ['./failure.ts'] },
+  { target: './dev', from: ['./test', './bench'] },
+];
+
+export default defineConfig(
+  globalIgnores(['dist', '**/.expo', 'test-results']),
+  expo,
+  { files: ['**/*.{ts,tsx}'], rules: typescript.configs.strict.at(-1).rules },
+  { rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-empty': 'error' } },
+  {
+    // tsc checks these, and they make ESLint parse every imported package.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  { files: ['test/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  {
+    files: ['src/**', 'App.tsx'],
+    ignores: ['src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput', 'Alert'],
+          message: 'Use the UI kit.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['domain/**', 'src/store/**', 'src/api/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(react|react-native.*|expo.*)$', message: 'This code also runs in Node.' },
+          ],
+        },
+      ],
+    },
+  },
+);
