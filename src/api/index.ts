@@ -1,0 +1,35 @@
+import type { CreateAxiosDefaults } from 'axios';
+import { authApi, type AuthApi } from './auth';
+import { createClient } from './client';
+import { exchangesApi, type ExchangesApi } from './exchanges';
+import { profileApi, type ProfileApi } from './profile';
+import { recordsApi, type RecordsApi } from './records';
+import { shopSharesApi, type ShopSharesApi } from './shopShares';
+import { venuesApi, type VenuesApi } from './venues';
+
+/** Every call rejects with an `ApiFailure`. */
+export interface Api {
+  auth: AuthApi;
+  profile: ProfileApi;
+  exchanges: ExchangesApi;
+  shopShares: ShopSharesApi;
+  records: RecordsApi;
+  venues: VenuesApi;
+}
+
+/** The API as one session sees it, or, without a token, as a guest does. */
+export type Connect = (token?: string) => Api;
+
+export function connectOverHttp(defaults: CreateAxiosDefaults & { baseURL: string }): Connect {
+  return (token) => {
+    const client = createClient(defaults, token);
+    return {
+      auth: authApi(client),
+      profile: profileApi(client),
+      exchanges: exchangesApi(client),
+      shopShares: shopSharesApi(client),
+      records: recordsApi(client),
+      venues: venuesApi(client),
+    };
+  };
+}

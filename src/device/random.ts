@@ -1,0 +1,5 @@
+/** Cryptographically secure. */
+export interface Random {
+  uuid(): string;
+  bytes(count: number): Uint8Array;
+}
