@@ -3,7 +3,6 @@ import type { Venue, VenueQuery } from '../../domain/wire/venue';
 import { SAMPLE_VENUES } from './sampleVenues';
 
 export { SAMPLE_CREDIT, SAMPLE_VENUES } from './sampleVenues';
-export { SHINJUKU } from './shinjuku';
 
 /** `GET /venues` over the fixed list, for a query that has passed `venueQuerySchema`. */
 export function searchSampleVenues(query: VenueQuery): Venue[] {

@@ -1,5 +1,5 @@
 import type { Venue, VenueCategory, VenueCredit } from '../../domain/wire/venue';
-import { SHINJUKU } from './shinjuku';
+import { SHINJUKU } from '../samples/shinjuku';
 
 // Sample data: every venue here is invented, and no 03-0000 number is in service.
 
