@@ -1,0 +1,4 @@
+export const brand = {
+  name: 'Najimi',
+  tagline: 'Never forget a familiar face',
+};

@@ -1,0 +1,6 @@
+export const tabs = {
+  people: 'People',
+  shops: 'Shops',
+  exchange: 'Exchange',
+  me: 'Me',
+};
