@@ -1,0 +1,48 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createAuthenticate } from './auth/authenticate';
+import { authRouter } from './auth/router';
+import type { Context, Services } from './context';
+import { healthRouter } from './health';
+import { errorReplies } from './http/errorReplies';
+import { notFound } from './http/errors';
+import { jsonBodies } from './http/jsonBodies';
+import { requestLog } from './http/requestLog';
+import { DEFAULT_LIMITS, type Limits } from './limits/limits';
+import { silentLog, type Log } from './log';
+
+export interface AppOptions extends Omit<Services, 'limits' | 'log'> {
+  limits?: Partial<Limits>;
+  log?: Log;
+}
+
+/** Each names its routes by their full paths. */
+const ROUTERS = [healthRouter, authRouter];
+
+/** Replies are made afresh each time, and the fastest levels already save most of the bytes. */
+const FAST_COMPRESSION = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
+export function createApp({ limits, log = silentLog, ...rest }: AppOptions): Express {
+  const services: Services = { ...rest, log, limits: { ...DEFAULT_LIMITS, ...limits } };
+  const context: Context = { ...services, authenticate: createAuthenticate(services) };
+
+  const app = express();
+  app.disable('etag');
+  app.use(requestLog(log), helmet(), compression(FAST_COMPRESSION));
+  app.use((_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(jsonBodies(services.limits));
+  app.use(ROUTERS.map((router) => router(context)));
+  app.use(() => {
+    throw notFound('There is no such route.');
+  });
+  app.use(errorReplies(log));
+  return app;
+}

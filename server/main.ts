@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createApp } from './app';
+import { systemClock } from './clock';
+import { openDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { listen } from './http/listen';
+import { createLog } from './log';
+import { smtpMailer } from './mail/mailer';
+import { readSettings, settingsSchema } from './settings';
+
+async function serve(): Promise<void> {
+  const settings = readSettings(settingsSchema, process.env);
+  const log = createLog();
+  const db = openDatabase(settings.DATABASE_URL, log);
+  try {
+    const app = createApp({
+      db,
+      log,
+      clock: systemClock,
+      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      publicUrl: settings.PUBLIC_URL,
+    });
+    app.set('trust proxy', settings.TRUST_PROXY);
+
+    await migrateDatabase(db);
+    const api = await listen(settings.HOST, settings.PORT, app);
+    const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    log.info({ host: settings.HOST, port: api.port }, 'listening');
+
+    await stopSignal;
+    log.info('stopping');
+    await api.close();
+  } finally {
+    await db.$client.end();
+  }
+}
+
+function reasonOf(error: unknown): string {
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? reasonOf(error.cause) : error.message;
+}
+
+serve().catch((error: unknown) => {
+  console.error(`Najimi's server could not start.\n${reasonOf(error)}`);
+  process.exitCode = 1;
+});
