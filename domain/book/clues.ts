@@ -1,0 +1,86 @@
+import type { Traits } from '../fields';
+import { notedTraits } from '../published';
+import type { Shop, Staff } from '../records';
+import { excerptOf, searchable, termsOf, type Excerpt, type Searchable } from '../search';
+import type { Person } from './filing';
+import type { Visit } from './visits';
+
+export type ClueField =
+  | 'nickname'
+  | 'reading'
+  | 'keywords'
+  | 'drinks'
+  | 'hobbies'
+  | 'appearance'
+  | 'role'
+  | 'memo'
+  | 'note'
+  | 'shop';
+
+/** One piece of text by which someone can be found. Hidden memos are never among them. */
+export interface Clue {
+  field: ClueField;
+  text: string;
+}
+
+/** Why a result matched one word of the query. */
+export interface Reason extends Excerpt {
+  field: ClueField;
+}
+
+export interface StaffAtShop {
+  staff: Staff;
+  shop: Shop;
+}
+
+const MAIN_FIELDS = ['nickname', 'reading', 'keywords', 'drinks', 'hobbies'] as const;
+const TRAIT_FIELDS = [...MAIN_FIELDS, 'appearance'] as const;
+const RANKS_FIRST: ReadonlySet<ClueField> = new Set(MAIN_FIELDS);
+
+function traitClues(traits: Partial<Traits>): Clue[] {
+  return TRAIT_FIELDS.flatMap((field) =>
+    [traits[field] ?? []].flat().map((text) => ({ field, text })),
+  );
+}
+
+export function personClues(person: Person, visits: readonly Visit[]): Clue[] {
+  const shops = new Set(visits.flatMap(({ shop }) => shop ?? []));
+  return [
+    ...traitClues(person),
+    ...(person.friend.published ? traitClues(notedTraits(person.friend)) : []),
+    { field: 'memo', text: person.memo },
+    ...visits.map(({ encounter }): Clue => ({ field: 'note', text: encounter.note })),
+    ...[...shops].flatMap(shopClues),
+  ];
+}
+
+export function staffClues({ staff, shop }: StaffAtShop): Clue[] {
+  return [
+    ...traitClues({ nickname: staff.name, reading: staff.reading }),
+    { field: 'role', text: staff.role },
+    { field: 'memo', text: staff.memo },
+    ...shopClues(shop),
+  ];
+}
+
+function shopClues({ name, reading }: Shop): Clue[] {
+  return [name, reading].map((text) => ({ field: 'shop', text }));
+}
+
+export function searchableBy<T>(item: T, clues: readonly Clue[]): Searchable<T> {
+  const main: string[] = [];
+  const other: string[] = [];
+  for (const { field, text } of clues) (RANKS_FIRST.has(field) ? main : other).push(text);
+  return searchable(item, main, other);
+}
+
+/** For each word of the query, the first clue that holds it. */
+export function reasonsFor(query: string, clues: readonly Clue[]): Reason[] {
+  return termsOf(query).flatMap((term) => {
+    for (const { field, text } of clues) {
+      const excerpt = excerptOf(term, text);
+      if (excerpt) return { field, ...excerpt };
+    }
+    return [];
+  });
+}

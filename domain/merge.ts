@@ -1,0 +1,166 @@
+import { unionChips } from './chips';
+import { NOT_DELETED } from './deletion';
+import type { Edit } from './edits';
+import { CHIP_TRAITS, TRAITS, shopInputSchema, type FriendInput, type ShopInput } from './fields';
+import { filledTraits, notedTraits, overridePublished, shownValues } from './published';
+import type { Patch } from './reconcile';
+import type { Friend, MergeKind, Shop } from './records';
+import { isBlank, sameValue } from './text';
+
+export interface MergeOption<Input> {
+  /** `noted` is what the user typed beneath a linked profile's value. */
+  side: 'target' | 'source' | 'noted';
+  /** What choosing it sets. */
+  values: Partial<Input>;
+}
+
+export interface MergeConflict<Input> {
+  field: keyof Input;
+  options: MergeOption<Input>[];
+}
+
+export interface MergePlan<Input> {
+  /** The result with the first option of each conflict. Nothing is cut, so it may pass a limit. */
+  values: Input;
+  conflicts: MergeConflict<Input>[];
+}
+
+/** Whether an exchange is known to be over, so that its link no longer counts. */
+export type HasEnded = (profileId: string) => boolean;
+
+export function joinMemos(memos: readonly string[]): string {
+  return [...new Set(memos)].filter(Boolean).join('\n');
+}
+
+function choose<Input>(
+  base: Input,
+  fields: (keyof Input)[],
+  sides: MergeOption<Input>[],
+  along: (field: keyof Input, values: Partial<Input>) => Partial<Input> = () => ({}),
+): MergePlan<Input> {
+  const choices = fields.map((field) => ({
+    field,
+    options: sides
+      .filter(({ values }) => !isBlank(values[field]))
+      .filter(
+        ({ values }, index, filled) =>
+          index === filled.findIndex((other) => sameValue(other.values[field], values[field])),
+      )
+      .map(({ side, values }) => ({
+        side,
+        values: { ...along(field, values), [field]: values[field] },
+      })),
+  }));
+  return {
+    values: choices.reduce((values, { options }) => ({ ...values, ...options[0]?.values }), base),
+    conflicts: choices.filter(({ options }) => options[1]?.side === 'source'),
+  };
+}
+
+export function planFriendMerge(target: Friend, source: Friend): MergePlan<FriendInput> {
+  const sides: MergeOption<FriendInput>[] = [
+    { side: 'target', values: shownValues(target) },
+    { side: 'source', values: shownValues(source) },
+    { side: 'noted', values: notedTraits(target) },
+    { side: 'noted', values: notedTraits(source) },
+  ];
+  const combined = { ...shownValues(target), memo: joinMemos([target.memo, source.memo]) };
+  for (const trait of CHIP_TRAITS)
+    combined[trait] = unionChips(...sides.map(({ values }) => values[trait] ?? []));
+  return choose(combined, ['nickname', 'reading', 'appearance', 'birthday'], sides);
+}
+
+export function planShopMerge(target: Shop, source: Shop): MergePlan<ShopInput> {
+  const placeOf = ({ lat, lng, placeId }: Partial<ShopInput>): Partial<ShopInput> => ({
+    ...(lat !== undefined && { lat, lng }),
+    ...(placeId !== undefined && { placeId }),
+  });
+  const combined = {
+    ...shopInputSchema.parse(target),
+    ...placeOf(source),
+    ...placeOf(target),
+    memo: joinMemos([target.memo, source.memo]),
+  };
+  // Nobody can choose between coordinates, so they go with the address.
+  return choose<ShopInput>(
+    combined,
+    ['name', 'reading', 'address', 'phone'],
+    [
+      { side: 'target', values: target },
+      { side: 'source', values: source },
+    ],
+    (field, values) => (field === 'address' ? placeOf(values) : {}),
+  );
+}
+
+function hasLiveLink({ linkedProfileId }: Friend, hasEnded: HasEnded): boolean {
+  return linkedProfileId !== undefined && !hasEnded(linkedProfileId);
+}
+
+export function linksDiffer(a: Friend, b: Friend, hasEnded: HasEnded): boolean {
+  return (
+    hasLiveLink(a, hasEnded) && hasLiveLink(b, hasEnded) && a.linkedProfileId !== b.linkedProfileId
+  );
+}
+
+/** Leaves unchanged fields unstamped, so that another phone's edit to one of them survives. */
+function differences<K extends MergeKind>(record: Patch<K>, wanted: Patch<K>): Patch<K> {
+  const current: Record<string, unknown> = record;
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => !sameValue(current[field], value)),
+  ) as Patch<K>;
+}
+
+function foldInto(kind: MergeKind, id: string, mergedInto: string, now: number): Edit {
+  return {
+    kind,
+    id,
+    patch: { ...NOT_DELETED, deletedAt: new Date(now).toISOString(), mergedInto },
+  };
+}
+
+// The target is written first: a merge cut short leaves a duplicate, never a loss.
+
+export function friendMergeEdits(
+  target: Friend,
+  source: Friend,
+  values: FriendInput,
+  hasEnded: HasEnded,
+  now: number,
+): Edit[] {
+  if (linksDiffer(target, source, hasEnded))
+    throw new RangeError('Two different links cannot be merged');
+  const pair = [target, source];
+  const { linkedProfileId, lastSyncedAt, published } =
+    pair.find((friend) => hasLiveLink(friend, hasEnded)) ??
+    pair.find((friend) => friend.linkedProfileId) ??
+    target;
+
+  // Where the profile's value was chosen, what the user had typed stays beneath it.
+  const chosen = TRAITS.filter(
+    (trait) => isBlank(published?.[trait]) || !sameValue(published?.[trait], values[trait]),
+  );
+  const wanted = {
+    ...filledTraits(source),
+    ...filledTraits(target),
+    linkedProfileId,
+    lastSyncedAt,
+    published,
+    ...overridePublished(
+      published,
+      Object.fromEntries(chosen.map((trait) => [trait, values[trait]])),
+    ),
+    memo: values.memo,
+  };
+  return [
+    { kind: 'friends', id: target.id, patch: differences<'friends'>(target, wanted) },
+    foldInto('friends', source.id, target.id, now),
+  ];
+}
+
+export function shopMergeEdits(target: Shop, source: Shop, values: ShopInput, now: number): Edit[] {
+  return [
+    { kind: 'shops', id: target.id, patch: differences<'shops'>(target, values) },
+    foldInto('shops', source.id, target.id, now),
+  ];
+}
