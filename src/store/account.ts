@@ -1,0 +1,104 @@
+import { hasUnsent } from '../../domain/myProfile';
+import type { Services } from '../services';
+import { openDrafts, type Drafts } from './drafts';
+import { openHiddenMemos, type HiddenMemos } from './hiddenMemos';
+import { openLinks, type Links } from './links';
+import { openNotebook, type Notebook } from './notebook';
+import { createOnline, type Online } from './online';
+import { openProfile, type Profile } from './profile';
+import { createRecords, type Records } from './records';
+import { syncRecords } from './recordSync';
+import { openShelf } from './storage/shelf';
+import { createSync, type Sync, type SyncStep } from './sync';
+import { makeUpForDamage, openSyncProgress, type SyncProgress } from './syncProgress';
+import { openTonight, type Tonight } from './tonight';
+
+export type StoreServices = Omit<Services, 'datePicker' | 'locator' | 'unlock'>;
+
+/** One account's copy on this phone, and everything that can be done with it. */
+export interface Account {
+  userId: string;
+  notebook: Notebook;
+  records: Records;
+  hiddenMemos: HiddenMemos;
+  profile: Profile;
+  links: Links;
+  tonight: Tonight;
+  drafts: Drafts;
+  sync: Sync;
+  syncProgress: SyncProgress;
+  online: Online;
+  /** The server's time, as well as the phone knows it. */
+  now(): number;
+  /** Aborted when the account is closed. Whatever listens or waits on its behalf stops then. */
+  closed: AbortSignal;
+  close(): Promise<void>;
+}
+
+export interface AccountAccess {
+  userId: string;
+  /** Left out to look at a copy that nobody is signed in to. */
+  token?: string;
+  onUnauthorized(): void;
+}
+
+/** Reads an account's copy, given storage's keys. It writes nothing and calls nothing by itself. */
+export async function openAccount(
+  services: StoreServices,
+  keys: readonly string[],
+  { userId, token, onUnauthorized }: AccountAccess,
+): Promise<Account> {
+  const { clock, random } = services;
+  const closing = new AbortController();
+  const closed = closing.signal;
+  const shelf = openShelf(services.storage, keys, userId);
+  const online = createOnline(services.connect(token), closed, onUnauthorized);
+  const sync = createSync(() => steps, clock, closed);
+  const now = (): number => clock.now() + syncProgress.getState().clockOffset;
+
+  const openingNotebook = openNotebook({ shelf, now, onEdited: sync.soon });
+  const [notebook, syncProgress, profile, tonight, drafts, hiddenMemos, links] = await Promise.all([
+    openingNotebook,
+    openSyncProgress(shelf),
+    openProfile({ shelf, online, onEdited: sync.soon }),
+    openTonight(shelf, clock, closed),
+    openDrafts(shelf),
+    openingNotebook.then((notebook) => openHiddenMemos(shelf, notebook)),
+    openingNotebook.then((notebook) => openLinks({ shelf, notebook, online, random, now })),
+  ]);
+
+  const steps: SyncStep[] = [
+    { run: () => notebook.complete().then(() => makeUpForDamage(syncProgress, shelf.unreadable)) },
+    // Before records, so that hiding a field waits for nothing.
+    { run: profile.sync, hasUnsent: () => hasUnsent(profile.getState()) },
+    {
+      async run() {
+        await syncRecords({ notebook, progress: syncProgress, online, clock });
+        await hiddenMemos.sweep();
+      },
+      hasUnsent: () => notebook.getState().unsent > 0,
+    },
+    // After records, so that a profile version another phone has applied isn't applied again.
+    { run: links.refresh },
+  ];
+
+  return {
+    userId,
+    notebook,
+    hiddenMemos,
+    profile,
+    links,
+    tonight,
+    drafts,
+    sync,
+    syncProgress,
+    online,
+    now,
+    closed,
+    records: createRecords({ notebook, hiddenMemos, random, hasEnded: links.hasEnded }),
+    close() {
+      closing.abort();
+      return shelf.close();
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { Trait } from '../../domain/fields';
+import { hasUnsent, privateFields } from '../../domain/myProfile';
+import type { Storage } from '../device/storage';
+import { openAccount, type Account, type StoreServices } from './account';
+import { THIS_PHONE } from './settings';
+import { eraseShelf, ownersAmong } from './storage/shelf';
+import { SYNC_PROGRESS } from './syncProgress';
+
+/** An account's copy on this phone, and what of it exists nowhere else. */
+export interface Copy {
+  userId: string;
+  /** The profile's nickname, if it has one. */
+  nickname?: string;
+  unsentChanges: number;
+  hiddenMemos: number;
+  privateFields: Trait[];
+}
+
+export async function describeCopy({
+  userId,
+  notebook,
+  profile,
+  hiddenMemos,
+}: Account): Promise<Copy> {
+  await notebook.complete();
+  const mine = profile.getState();
+  return {
+    userId,
+    nickname: mine.values.nickname,
+    unsentChanges: notebook.getState().unsent + Number(hasUnsent(mine)),
+    hiddenMemos: hiddenMemos.getState().memos.filter(({ text }) => text).length,
+    privateFields: privateFields(mine),
+  };
+}
+
+/** The copies that signed-out accounts have left on this phone. */
+export async function listCopies(services: StoreServices): Promise<Copy[]> {
+  const keys = await services.storage.keys();
+  const userIds = ownersAmong(keys).filter((owner) => owner !== THIS_PHONE);
+  return Promise.all(
+    userIds.map((userId) =>
+      openAccount(services, keys, { userId, onUnauthorized: () => undefined }).then(describeCopy),
+    ),
+  );
+}
+
+/** The cursor goes first: if it outlived an erase cut short, the erased records would never return. */
+export function eraseCopy(storage: Storage, userId: string): Promise<void> {
+  return eraseShelf(storage, userId, SYNC_PROGRESS);
+}

@@ -1,0 +1,18 @@
+import type { StoreServices } from './account';
+import { openSession, type Session } from './session';
+import { openSettings, type Settings } from './settings';
+
+export interface Stores {
+  settings: Settings;
+  session: Session;
+}
+
+/** Opens this phone's data without the network. Rejects with `NewerData` if a later release wrote it. */
+export async function createStores(services: StoreServices): Promise<Stores> {
+  const keys = await services.storage.keys();
+  const [settings, session] = await Promise.all([
+    openSettings(services.storage, keys),
+    openSession(services, keys),
+  ]);
+  return { settings, session };
+}
