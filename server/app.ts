@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { createAuthenticate } from './auth/authenticate';
 import { authRouter } from './auth/router';
 import type { Context, Services } from './context';
+import { exchangesRouter } from './exchanges/router';
 import { healthRouter } from './health';
 import { errorReplies } from './http/errorReplies';
 import { notFound } from './http/errors';
@@ -12,6 +13,9 @@ import { jsonBodies } from './http/jsonBodies';
 import { requestLog } from './http/requestLog';
 import { DEFAULT_LIMITS, type Limits } from './limits/limits';
 import { silentLog, type Log } from './log';
+import { profilesRouter } from './profiles/router';
+import { shopSharesRouter } from './shopShares/router';
+import { syncRouter } from './sync/router';
 
 export interface AppOptions extends Omit<Services, 'limits' | 'log'> {
   limits?: Partial<Limits>;
@@ -19,7 +23,14 @@ export interface AppOptions extends Omit<Services, 'limits' | 'log'> {
 }
 
 /** Each names its routes by their full paths. */
-const ROUTERS = [healthRouter, authRouter];
+const ROUTERS = [
+  healthRouter,
+  authRouter,
+  profilesRouter,
+  exchangesRouter,
+  shopSharesRouter,
+  syncRouter,
+];
 
 /** Replies are made afresh each time, and the fastest levels already save most of the bytes. */
 const FAST_COMPRESSION = {
