@@ -2,6 +2,8 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { APP_RETURN_URL } from '../domain/appIdentity';
+import { accountRouter } from './account/router';
 import { createAuthenticate } from './auth/authenticate';
 import { authRouter } from './auth/router';
 import type { Context, Services } from './context';
@@ -13,11 +15,15 @@ import { jsonBodies } from './http/jsonBodies';
 import { requestLog } from './http/requestLog';
 import { DEFAULT_LIMITS, type Limits } from './limits/limits';
 import { silentLog, type Log } from './log';
+import { privacyRouter } from './privacy';
 import { profilesRouter } from './profiles/router';
 import { shopSharesRouter } from './shopShares/router';
 import { syncRouter } from './sync/router';
+import { socialRouter } from './social/router';
 
-export interface AppOptions extends Omit<Services, 'limits' | 'log'> {
+export interface AppOptions extends Omit<Services, 'limits' | 'log' | 'providers' | 'returnUrls'> {
+  providers?: Services['providers'];
+  returnUrls?: Services['returnUrls'];
   limits?: Partial<Limits>;
   log?: Log;
 }
@@ -26,6 +32,9 @@ export interface AppOptions extends Omit<Services, 'limits' | 'log'> {
 const ROUTERS = [
   healthRouter,
   authRouter,
+  socialRouter,
+  accountRouter,
+  privacyRouter,
   profilesRouter,
   exchangesRouter,
   shopSharesRouter,
@@ -38,8 +47,20 @@ const FAST_COMPRESSION = {
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
-export function createApp({ limits, log = silentLog, ...rest }: AppOptions): Express {
-  const services: Services = { ...rest, log, limits: { ...DEFAULT_LIMITS, ...limits } };
+export function createApp({
+  limits,
+  log = silentLog,
+  providers = {},
+  returnUrls = [APP_RETURN_URL],
+  ...rest
+}: AppOptions): Express {
+  const services: Services = {
+    ...rest,
+    log,
+    providers,
+    returnUrls,
+    limits: { ...DEFAULT_LIMITS, ...limits },
+  };
   const context: Context = { ...services, authenticate: createAuthenticate(services) };
 
   const app = express();

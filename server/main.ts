@@ -7,6 +7,7 @@ import { listen } from './http/listen';
 import { createLog } from './log';
 import { smtpMailer } from './mail/mailer';
 import { readSettings, settingsSchema } from './settings';
+import { readProviders } from './social/providers/settings';
 
 async function serve(): Promise<void> {
   const settings = readSettings(settingsSchema, process.env);
@@ -18,6 +19,7 @@ async function serve(): Promise<void> {
       log,
       clock: systemClock,
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      providers: readProviders(process.env),
       publicUrl: settings.PUBLIC_URL,
     });
     app.set('trust proxy', settings.TRUST_PROXY);

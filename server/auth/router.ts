@@ -1,14 +1,14 @@
 import { Router } from 'express';
-import { codeRequestSchema, emailSignInSchema } from '../../domain/wire/auth';
+import { codeRequestSchema } from '../../domain/wire/auth';
 import type { Context } from '../context';
 import { parse } from '../http/parse';
 import { addressOf, spend } from '../limits/rates';
-import { redeemCode, sendCode } from './codes';
+import { sendCode } from './codes';
+import { parseProof, userIdForProof } from './proof';
 import { endSession, openSession } from './sessions';
-import { userIdForEmail } from './users';
 
 export function authRouter(context: Context): Router {
-  const { db, clock, authenticate } = context;
+  const { db, authenticate } = context;
   return Router()
     .post('/auth/code', async (request, response) => {
       const asked = parse(codeRequestSchema, request.body);
@@ -18,9 +18,8 @@ export function authRouter(context: Context): Router {
     })
     .post('/auth/signin', async (request, response) => {
       await spend(context, 'guestRequestsPerAddress', addressOf(request));
-      const { email, code } = parse(emailSignInSchema, request.body);
-      await redeemCode(context, email, code);
-      response.json(await openSession(context, await userIdForEmail(db, email, clock.now())));
+      const userId = await userIdForProof(context, parseProof(request.body));
+      response.json(await openSession(context, userId));
     })
     .post('/auth/signout', async (request, response) => {
       const { tokenHash } = await authenticate(request);

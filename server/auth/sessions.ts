@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { SignInReply } from '../../domain/wire/auth';
 import type { Services } from '../context';
 import { inTransaction, type Queries } from '../db/database';
@@ -47,4 +47,13 @@ export async function prolongSession(
 
 export async function endSession(db: Queries, tokenHash: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function endOtherSessions(
+  db: Queries,
+  kept: { userId: string; tokenHash: string },
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, kept.userId), ne(sessions.tokenHash, kept.tokenHash)));
 }

@@ -17,6 +17,7 @@ const RATES = {
   unknownIdsPerAccount: { count: 40, minutes: 15 },
   unknownIdsPerAddress: { count: 400, minutes: 15 },
   newIdsPerAccount: { count: 300, minutes: minutesInDay },
+  exportsPerAccount: { count: 20, minutes: minutesInHour },
 } satisfies Record<string, Rate>;
 
 const KB = 1024;

@@ -1,15 +1,19 @@
 import type { CreateAxiosDefaults } from 'axios';
+import { accountApi, type AccountApi } from './account';
 import { authApi, type AuthApi } from './auth';
 import { createClient } from './client';
 import { exchangesApi, type ExchangesApi } from './exchanges';
 import { profileApi, type ProfileApi } from './profile';
 import { recordsApi, type RecordsApi } from './records';
 import { shopSharesApi, type ShopSharesApi } from './shopShares';
+import { socialApi, type SocialApi } from './social';
 import { venuesApi, type VenuesApi } from './venues';
 
 /** Every call rejects with an `ApiFailure`. */
 export interface Api {
   auth: AuthApi;
+  social: SocialApi;
+  account: AccountApi;
   profile: ProfileApi;
   exchanges: ExchangesApi;
   shopShares: ShopSharesApi;
@@ -25,6 +29,8 @@ export function connectOverHttp(defaults: CreateAxiosDefaults & { baseURL: strin
     const client = createClient(defaults, token);
     return {
       auth: authApi(client),
+      social: socialApi(client),
+      account: accountApi(client),
       profile: profileApi(client),
       exchanges: exchangesApi(client),
       shopShares: shopSharesApi(client),
