@@ -20,6 +20,17 @@ const zones = [
   { target: './dev', from: ['./test', './bench'] },
 ];
 
+/** Node and Chromium have these, so no test would notice that a phone can't be relied on to. */
+const notOnHermes = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|withResolvers|toWellFormed|isWellFormed|toBase64|fromBase64)$/]',
+  'CallExpression[callee.property.name=/^(difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|union|intersection)$/][callee.object.name!=z]',
+  'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=RegExp][property.name=escape]',
+  'MemberExpression[object.name=/^(crypto|Buffer|document|localStorage)$/]',
+  // Iterator helpers, such as `map.values().filter(…)`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/]',
+].map((selector) => ({ selector, message: 'Hermes, the phone’s engine, may lack this.' }));
+
 export default defineConfig(
   globalIgnores(['dist', '**/.expo', 'test-results']),
   expo,
@@ -73,5 +84,9 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['domain/**', 'src/**', 'App.tsx', 'index.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...notOnHermes] },
   },
 );
