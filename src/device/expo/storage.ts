@@ -3,14 +3,9 @@ import type { Storage } from '../storage';
 
 export const storage: Storage = {
   keys: () => AsyncStorage.getAllKeys(),
-  async read(keys) {
-    // Android's module answers an empty list of keys with an error.
-    if (keys.length === 0) return [];
-    const pairs = await AsyncStorage.multiGet(keys);
-    return pairs.map(([, value]) => value ?? undefined);
-  },
+  // Not `multiGet`: it pools the calls of one tick, so one unreadable value would fail them all.
+  read: (keys) =>
+    Promise.all(keys.map(async (key) => (await AsyncStorage.getItem(key)) ?? undefined)),
   write: (key, value) => AsyncStorage.setItem(key, value),
-  async remove(keys) {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  },
+  remove: (keys) => AsyncStorage.multiRemove(keys),
 };
