@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createApp } from './app';
 import { systemClock } from './clock';
 import { openDatabase } from './db/database';
@@ -6,6 +5,7 @@ import { migrateDatabase } from './db/migrate';
 import { listen } from './http/listen';
 import { createLog } from './log';
 import { smtpMailer } from './mail/mailer';
+import { startPurging } from './purge';
 import { readSettings, settingsSchema } from './settings';
 import { readProviders } from './social/providers/settings';
 
@@ -26,12 +26,15 @@ async function serve(): Promise<void> {
 
     await migrateDatabase(db);
     const api = await listen(settings.HOST, settings.PORT, app);
-    const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    const stopPurging = startPurging({ db, log, clock: systemClock });
+    const stopSignal = new Promise((resolve) =>
+      process.on('SIGTERM', resolve).on('SIGINT', resolve),
+    );
     log.info({ host: settings.HOST, port: api.port }, 'listening');
 
     await stopSignal;
     log.info('stopping');
-    await api.close();
+    await Promise.all([api.close(), stopPurging()]);
   } finally {
     await db.$client.end();
   }
