@@ -2,7 +2,8 @@ import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt } from 'drizzle-orm';
 import { pickLanguage } from '../../domain/language';
-import { CODE_LENGTH, type CodeRequest } from '../../domain/wire/auth';
+import { drawSignInCode } from '../../domain/serving/codes';
+import type { CodeRequest } from '../../domain/wire/auth';
 import type { Services } from '../context';
 import { inTransaction } from '../db/database';
 import { signInCodes } from '../db/schema/auth';
@@ -27,7 +28,7 @@ export async function sendCode(
 ): Promise<void> {
   const { db, mailer, clock } = services;
   await spend(services, 'codesPerEmail', email);
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = drawSignInCode(randomInt);
   try {
     await mailer.send({ to: email, ...CODE_MAIL[pickLanguage([locale])](code, CODE_MINUTES) });
   } catch (cause) {

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { drawShareId } from '../../domain/serving/shareIds';
+import { drawShareId } from '../../domain/serving/codes';
 import type { Queries } from '../db/database';
 import { shareIds } from '../db/schema/shareIds';
 

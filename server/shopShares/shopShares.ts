@@ -1,5 +1,5 @@
 import { and, eq, gt } from 'drizzle-orm';
-import { shopShareExpiry } from '../../domain/serving/shareIds';
+import { shopShareExpiry } from '../../domain/serving/codes';
 import type { SharedShop, ShopShare } from '../../domain/wire/shopShare';
 import type { Services } from '../context';
 import { inTransaction } from '../db/database';

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { SignInReply } from '../../domain/wire/auth';
-import { startInbox } from '../../dev/server/inbox';
+import { startInbox, type Inbox } from '../../dev/server/inbox';
 import { createApp, type AppOptions } from '../../server/app';
 import { openSession } from '../../server/auth/sessions';
 import { userIdForEmail } from '../../server/auth/users';
 import { listen } from '../../server/http/listen';
 import { RATE_NAMES, type Limits } from '../../server/limits/limits';
 import { smtpMailer } from '../../server/mail/mailer';
-import { connectOverHttp, type Api } from '../../src/api';
+import { connectOverHttp, type Api, type Connect } from '../../src/api';
 import { createTestDatabase } from './database';
 
 /** For `limits`, where a test or a benchmark works faster than any person. */
@@ -35,7 +35,7 @@ interface RawRequest {
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 /** Runs with the real time, plus whatever it has been moved by. */
-function movableClock() {
+export function movableClock() {
   let offset = 0;
   return {
     now: () => Date.now() + offset,
@@ -67,6 +67,18 @@ async function sendRaw(url: string, method: string, { token, body, headers }: Ra
   };
 }
 
+/** Signs in as a user does, with the code from the inbox. */
+export async function signInByCode(
+  connect: Connect,
+  inbox: Pick<Inbox, 'latestCode'>,
+  email = newEmail(),
+): Promise<TestUser> {
+  const { auth } = connect();
+  await auth.requestCode({ email });
+  const reply = await auth.signIn({ email, code: inbox.latestCode(email)! });
+  return { ...reply, email, api: connect(reply.token) };
+}
+
 /** The real server on a free loopback port, with a database and an SMTP inbox of its own. */
 export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | 'clock'>> = {}) {
   const [database, inbox, http] = await Promise.all([
@@ -81,11 +93,6 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
   const app = createApp({ db, mailer, clock, publicUrl: url, ...options });
   http.server.on('request', app);
   const connect = connectOverHttp({ baseURL: url, proxy: false });
-  const asUser = (email: string, reply: SignInReply): TestUser => ({
-    ...reply,
-    email,
-    api: connect(reply.token),
-  });
 
   return {
     url,
@@ -98,19 +105,12 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
     request: (method: string, path: string, raw: RawRequest = {}) =>
       sendRaw(url + path, method, raw),
 
-    /** Signs in as a user does, with the code from the inbox. */
-    async signIn(email = newEmail()) {
-      const { auth } = connect();
-      await auth.requestCode({ email });
-      return asUser(email, await auth.signIn({ email, code: inbox.latestCode(email)! }));
-    },
+    signIn: (email?: string) => signInByCode(connect, inbox, email),
 
     /** A session without the mail, which is much quicker. */
-    async newSession(email = newEmail()) {
-      return asUser(
-        email,
-        await openSession({ db, clock }, await userIdForEmail(db, email, clock.now())),
-      );
+    async newSession(email = newEmail()): Promise<TestUser> {
+      const reply = await openSession({ db, clock }, await userIdForEmail(db, email, clock.now()));
+      return { ...reply, email, api: connect(reply.token) };
     },
 
     async close() {
