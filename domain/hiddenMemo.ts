@@ -30,3 +30,20 @@ export function rewriteHiddenMemos(
   );
   return { id, text, revision: revision + 1, absorbs };
 }
+
+/** What to store for a memo from another phone, if anything. Neither phone's words are lost. */
+export function takeHiddenMemo(theirs: HiddenMemo, ours?: HiddenMemo): HiddenMemo | undefined {
+  if (!ours) return theirs;
+  const texts = [ours.text, theirs.text];
+  const text =
+    texts.find((whole) => texts.every((part) => whole.includes(part))) ?? joinMemos(texts);
+  // A text that differs from theirs needs a later revision, or a memo of theirs could absorb it.
+  if (text === ours.text && (text === theirs.text || ours.revision > theirs.revision))
+    return undefined;
+  return {
+    id: ours.id,
+    text,
+    revision: Math.max(ours.revision, theirs.revision) + 1,
+    absorbs: { ...theirs.absorbs, ...ours.absorbs },
+  };
+}

@@ -4,6 +4,7 @@ import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { base32crockford, base64nopad } from '@scure/base';
 import { z } from 'zod';
+import { hiddenMemoSchema } from './hiddenMemo';
 
 // Hidden memos move between phones as one sealed text, `najimi-memos:1:<base64>:end`. Its key is
 // generated, with 100 bits of entropy, so no slow password hash is needed to make guessing hopeless.
@@ -15,8 +16,8 @@ const KEY_LENGTH = 20;
 const KEY = new RegExp(`^[0-9A-HJKMNP-TV-Z]{${KEY_LENGTH}}$`);
 const SEALED = new RegExp(`${LABEL}:(\\d+):([A-Za-z0-9+/]*)(:end)?`);
 
-const parcelSchema = z.object({ userId: z.string(), memos: z.record(z.string(), z.string()) });
-/** One account's hidden memos, by record id. */
+const parcelSchema = z.object({ userId: z.string(), memos: z.array(hiddenMemoSchema) });
+/** One account's hidden memos. */
 export type MemoParcel = z.infer<typeof parcelSchema>;
 
 export interface SealedMemos {

@@ -10,8 +10,7 @@ export const PROVIDER_TITLES: Record<ProviderName, string> = {
   line: 'LINE',
 };
 
-export const signInMethodSchema = z.enum(['email', ...PROVIDERS]);
-export type SignInMethod = z.infer<typeof signInMethodSchema>;
+export type SignInMethod = 'email' | ProviderName;
 
 /** A provider that a newer server knows and this app doesn't is left out. */
 export const providerListSchema = z

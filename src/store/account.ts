@@ -1,8 +1,10 @@
 import { hasUnsent } from '../../domain/myProfile';
 import type { Services } from '../services';
+import { createAccess, type Access } from './access';
 import { openDrafts, type Drafts } from './drafts';
 import { openHiddenMemos, type HiddenMemos } from './hiddenMemos';
 import { openLinks, type Links } from './links';
+import { createMemoTransfer, type MemoTransfer } from './memoTransfer';
 import { openNotebook, type Notebook } from './notebook';
 import { createOnline, type Online } from './online';
 import { openProfile, type Profile } from './profile';
@@ -21,6 +23,8 @@ export interface Account {
   notebook: Notebook;
   records: Records;
   hiddenMemos: HiddenMemos;
+  memoTransfer: MemoTransfer;
+  access: Access;
   profile: Profile;
   links: Links;
   tonight: Tonight;
@@ -96,6 +100,8 @@ export async function openAccount(
     now,
     closed,
     records: createRecords({ notebook, hiddenMemos, random, hasEnded: links.hasEnded }),
+    memoTransfer: createMemoTransfer(services, userId, hiddenMemos),
+    access: createAccess(services, online, sync.now),
     close() {
       closing.abort();
       return shelf.close();

@@ -1,10 +1,12 @@
 import type { StoreServices } from './account';
 import { openSession, type Session } from './session';
 import { openSettings, type Settings } from './settings';
+import { createSignIn, type SignIn } from './signIn';
 
 export interface Stores {
   settings: Settings;
   session: Session;
+  signIn: SignIn;
 }
 
 /** Opens this phone's data without the network. Rejects with `NewerData` if a later release wrote it. */
@@ -14,5 +16,5 @@ export async function createStores(services: StoreServices): Promise<Stores> {
     openSettings(services.storage, keys),
     openSession(services, keys),
   ]);
-  return { settings, session };
+  return { settings, session, signIn: createSignIn(services, session, settings) };
 }

@@ -24,6 +24,8 @@ export interface Session extends Watchable<SessionState> {
   signIn(request: SignInRequest): Promise<void>;
   /** Works offline. The copy stays for that account's next sign-in, unless it is to be erased. */
   signOut(options?: { erase: boolean }): Promise<void>;
+  /** Needs a connection. Erases the account on the server, and then this phone's copy. */
+  deleteAccount(): Promise<void>;
   copies(): Promise<Copy[]>;
   eraseCopy(userId: string): Promise<void>;
 }
@@ -94,6 +96,15 @@ export async function openSession(
         await leave(account, false, options?.erase);
         // Not waited for: with no signal, the forgotten token lapses on the server by itself.
         void Promise.allSettled([connect(token).auth.signOut()]);
+      }),
+
+    // Under the lock, so that a sync which meets the dead token first can't leave the copy behind.
+    deleteAccount: () =>
+      lock.runExclusive(async () => {
+        const { account } = state.getState();
+        if (!account) return;
+        await account.online((api) => api.account.delete());
+        await leave(account, false, true);
       }),
 
     copies: () => lock.runExclusive(() => listCopies(services)),
