@@ -20,6 +20,7 @@ import { profilesRouter } from './profiles/router';
 import { shopSharesRouter } from './shopShares/router';
 import { syncRouter } from './sync/router';
 import { socialRouter } from './social/router';
+import { venuesRouter } from './venues/router';
 
 export interface AppOptions extends Omit<Services, 'limits' | 'log' | 'providers' | 'returnUrls'> {
   providers?: Services['providers'];
@@ -39,6 +40,7 @@ const ROUTERS = [
   exchangesRouter,
   shopSharesRouter,
   syncRouter,
+  venuesRouter,
 ];
 
 /** Replies are made afresh each time, and the fastest levels already save most of the bytes. */

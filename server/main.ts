@@ -6,6 +6,7 @@ import { listen } from './http/listen';
 import { createLog } from './log';
 import { smtpMailer } from './mail/mailer';
 import { startPurging } from './purge';
+import { reasonOf } from './reasonOf';
 import { readSettings, settingsSchema } from './settings';
 import { readProviders } from './social/providers/settings';
 
@@ -38,12 +39,6 @@ async function serve(): Promise<void> {
   } finally {
     await db.$client.end();
   }
-}
-
-function reasonOf(error: unknown): string {
-  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? reasonOf(error.cause) : error.message;
 }
 
 serve().catch((error: unknown) => {

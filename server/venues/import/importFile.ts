@@ -1,0 +1,104 @@
+import { basename } from 'node:path';
+import type { Services } from '../../context';
+import type { Database } from '../../db/database';
+import type { Credit } from './credit';
+import { readVenueFile } from './read/file';
+import { deleteSource, replaceListings, setAsideUncovered } from './store/listings';
+import {
+  findOlderEdition,
+  findOverlaps,
+  type OlderEdition,
+  type Overlap,
+} from './store/olderEdition';
+import { placeListings } from './store/place';
+import { addSource, updateSource, type Source } from './store/sources';
+import { stageListings, type Staged } from './store/stage';
+import { changingVenues, rebuildTouchedVenues, type VenueChanges } from './store/venues';
+
+export type Step = 'reading' | 'matching' | 'saving';
+
+export interface ImportOptions {
+  encoding?: string;
+  /** Replaces the credit worked out from the file, for later editions too. */
+  credit?: Partial<Credit>;
+  onProgress?: (step: Step, share?: number) => void;
+}
+
+export interface ImportReport extends VenueChanges, Pick<Staged, 'skipped' | 'warnings'> {
+  /** How many venues the file lists. */
+  venues: number;
+  /** Left out if it lists none. */
+  source?: Source;
+  isCreditAssumed?: boolean;
+  replaced?: OlderEdition;
+  /** Now holds the older edition's venues that this one doesn't cover. */
+  setAside?: Source;
+  /** The other sources of its kind whose venues it mostly has. */
+  overlaps: Overlap[];
+}
+
+/** Imports all of a file or, throwing `BadFile`, none of it. */
+export function importFile(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  path: string,
+  { encoding, credit = {}, onProgress }: ImportOptions = {},
+): Promise<ImportReport> {
+  return changingVenues(db, async (tx) => {
+    const entries = readVenueFile(path, {
+      encoding,
+      onRead: (share) => onProgress?.('reading', share),
+    });
+    const { kind, kept, skipped, warnings, credits } = await stageListings(tx, entries);
+    if (!kind)
+      return { venues: 0, added: 0, updated: 0, removed: 0, skipped, warnings, overlaps: [] };
+
+    onProgress?.('matching');
+    const file = { fileName: basename(path), venues: await placeListings(tx) };
+    const { fileName, venues } = file;
+    skipped.add('repeats another row', kept - venues);
+    const overlaps = await findOverlaps(tx, kind, file);
+    const replaced = await findOlderEdition(tx, overlaps, file);
+
+    onProgress?.('saving', 0);
+    const changedAt = new Date(clock.now());
+    const { text, licence } = credits.creditFor(fileName);
+    const { id } =
+      replaced?.source ??
+      (await addSource(tx, { kind, fileName, credit: text, licence, changedAt }));
+    const setAside = replaced?.uncovered ? await setAsideUncovered(tx, replaced.source) : undefined;
+    const { changed } = await replaceListings(tx, id);
+    const source = await updateSource(tx, id, {
+      fileName,
+      credit: credit.text,
+      licence: credit.licence,
+      ...(changed && { changedAt }),
+    });
+
+    return {
+      ...(await rebuildTouchedVenues(tx, (share) => onProgress?.('saving', share))),
+      venues,
+      skipped,
+      warnings,
+      source,
+      isCreditAssumed:
+        credits.isAssumed &&
+        !credit.licence &&
+        source.credit === text &&
+        source.licence === licence,
+      replaced,
+      setAside,
+      overlaps: overlaps.filter(
+        ({ source: other, shared }) => other.id !== id && shared * 2 >= other.venues,
+      ),
+    };
+  });
+}
+
+/** Removes a source, with the venues that no other has. */
+export function removeSource(db: Database, id: number): Promise<VenueChanges & { source: Source }> {
+  return changingVenues(db, async (tx) => {
+    const source = await deleteSource(tx, id);
+    if (!source) throw new Error(`There is no source ${id}. --list shows the sources.`);
+    return { ...(await rebuildTouchedVenues(tx)), source };
+  });
+}

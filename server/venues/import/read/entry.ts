@@ -1,0 +1,24 @@
+import type { Listing, SkipReason } from '../listing';
+
+/** One row or feature of a file. */
+export type Entry =
+  | { skipped: SkipReason }
+  | {
+      listing: Listing;
+      /** Who the row says published it, as far as it does. */
+      publisher: Publisher;
+      /** What the operator should know of a row that was kept all the same. */
+      warning?: { text: string; line: number };
+    };
+
+export type Publisher = 'osm' | 'ministry' | { prefecture: string; municipality: string };
+
+/** A fault that stops a file from being imported. */
+export class BadFile extends Error {
+  constructor(
+    cause: string,
+    readonly line?: number,
+  ) {
+    super(cause);
+  }
+}

@@ -1,0 +1,85 @@
+import type { Position } from '../../../../domain/geo';
+import { isReading } from '../../../../domain/kana';
+import { joinAddress, municipalityOf, prefectureOf, withBuilding } from '../tidy/address';
+import { classifyLicence } from '../tidy/category';
+import { isMarkedClosed, tidyName, tidyReading, tidyText } from '../tidy/names';
+import { tidyPhone } from '../tidy/phone';
+import type { Entry, Publisher } from './entry';
+import type { Column, Columns } from './licenceColumns';
+
+type Cell = (column: Column) => string;
+
+/** How the ministry's system begins each 行番号. */
+const MINISTRY_ROW = /^fbiz/i;
+
+const isInJapan = ({ lat, lng }: Position): boolean =>
+  lat > 20 && lat < 46 && lng > 122 && lng < 154;
+
+/** Japan's latitudes and longitudes don't overlap, so swapped columns can be put right. */
+function positionIn(cell: Cell): Position | undefined {
+  const degrees = (column: Column): number =>
+    Math.round(Number(cell(column).replace(',', '.')) * 1e7) / 1e7;
+  const [lat, lng] = [degrees('lat'), degrees('lng')];
+  return [
+    { lat, lng },
+    { lat: lng, lng: lat },
+  ].find(isInJapan);
+}
+
+function addressIn(cell: Cell): string {
+  const whole = cell('address');
+  const town = whole
+    ? [whole]
+    : [cell('addressPrefecture'), cell('addressCity'), cell('addressTown')];
+  const number = cell('addressNumber');
+  const isNumbered = /\d(?!\d|丁目|条)/.test(whole);
+  return withBuilding(joinAddress([...town, isNumbered ? '' : number]), cell('building'));
+}
+
+function publisherIn(cell: Cell, address: string): Publisher {
+  if (MINISTRY_ROW.test(cell('rowNumber'))) return 'ministry';
+  return {
+    prefecture: cell('publisherPrefecture') || prefectureOf(address),
+    municipality: cell('publisher') || municipalityOf(address),
+  };
+}
+
+export function licenceEntry(cells: readonly string[], columns: Columns, line: number): Entry {
+  const raw: Cell = (column) => {
+    const index = columns[column];
+    return index === undefined ? '' : (cells[index] ?? '');
+  };
+  const cell: Cell = (column) => tidyText(raw(column));
+
+  const name = tidyName(`${cell('name')} ${cell('branch')}`);
+  const address = addressIn(cell);
+  const verdict = classifyLicence({ trade: cell('trade'), style: cell('style'), name, address });
+  if ('skipped' in verdict) return verdict;
+  if (
+    /[1-9]/.test(cell('closedOn')) ||
+    /廃業|廃止|閉店|失効|取消/.test(cell('status')) ||
+    isMarkedClosed(name)
+  ) {
+    return { skipped: 'closed' };
+  }
+  if (!name) return { skipped: 'unnamed' };
+
+  const position = positionIn(cell);
+  const isMisplaced = !position && (cell('lat') || cell('lng'));
+  return {
+    publisher: publisherIn(cell, address),
+    listing: {
+      kind: 'licence',
+      name,
+      aliases: [],
+      reading: tidyReading(raw('reading')) || (isReading(name) ? name : ''),
+      address,
+      phone: tidyPhone(raw('phone')),
+      ...position,
+      category: verdict.category,
+    },
+    ...(isMisplaced && {
+      warning: { text: 'kept without a position, as 緯度 and 経度 are not degrees in Japan', line },
+    }),
+  };
+}
