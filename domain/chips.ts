@@ -4,6 +4,10 @@ import { cleanText } from './text';
 /** Spaces and ・ are not among them: "red wine" and ジン・トニック are one chip each. */
 const SEPARATORS = /[,，、､;；\t\r\n]/;
 
+function split(text: string): string[] {
+  return text.split(SEPARATORS).map(cleanText).filter(Boolean);
+}
+
 /** Each chip once, in its first spelling. Nothing is cut to fit a limit: the schema reports that. */
 export function unionChips(...lists: readonly (readonly string[])[]): string[] {
   const spellings = new Map<string, string>();
@@ -16,11 +20,12 @@ export function unionChips(...lists: readonly (readonly string[])[]): string[] {
 
 /** `chips` with those that were typed or pasted as `text`. */
 export function addChips(chips: readonly string[], text: string): string[] {
-  return unionChips(chips, text.split(SEPARATORS).map(cleanText).filter(Boolean));
+  return unionChips(chips, split(text));
 }
 
-export function hasSeparator(text: string): boolean {
-  return SEPARATORS.test(text);
+/** A separator that arrives by one keystroke may be part of text that isn't converted to kanji yet. */
+export function isPastedList(before: string, after: string): boolean {
+  return !SEPARATORS.test(before) && after.length !== before.length + 1 && split(after).length > 1;
 }
 
 /** The candidates, in their order, that aren't chosen yet and hold what is being typed. */

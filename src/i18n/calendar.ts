@@ -1,8 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import type { Locale } from 'date-fns/locale';
-import { parseISO } from 'date-fns/parseISO';
+import { daysBetween, localDate } from '../../domain/day';
 import type { Birthday } from '../../domain/fields';
 
 export type Unit = 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
@@ -67,8 +66,7 @@ export function createDateWording(words: DateWords): DateWording {
   const { locale, patterns } = words;
   const write = (date: Date | Instant, pattern: string): string =>
     format(date, pattern, { locale });
-  // parseISO reads a bare day as local midnight, where `new Date` would read it as UTC.
-  const writeDay = (day: string, pattern: string): string => write(parseISO(day), pattern);
+  const writeDay = (day: string, pattern: string): string => write(localDate(day), pattern);
   const writeBirthday = ({ year = A_LEAP_YEAR, month, day }: Birthday, pattern: string): string =>
     write(new Date(year, month - 1, day), pattern);
 
@@ -81,7 +79,7 @@ export function createDateWording(words: DateWords): DateWording {
     monthDay: (birthday) => writeBirthday(birthday, patterns.monthDay),
     month: (month) => writeBirthday({ month, day: 1 }, patterns.month),
     age(day, today) {
-      const days = differenceInCalendarDays(parseISO(today), parseISO(day));
+      const days = daysBetween(day, today);
       return days < 1 ? words.today : words.age(...spanOfDays(days));
     },
     ago(instant, now) {

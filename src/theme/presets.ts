@@ -10,8 +10,12 @@ const capitals: TextStyle = { ...bold, textTransform: 'uppercase', letterSpacing
 const condensed: TextStyle = { fontFamily: 'BebasNeue_400Regular', letterSpacing: 0.8 };
 const systemBold: TextStyle = { fontWeight: '700' };
 
+/** Digits alone, which are condensed in both languages. A `figure` may hold words too. */
+const numeral: TextStyle = { ...condensed, fontSize: 28, lineHeight: 34 };
+
 /** Safe for what the user typed: as written, with a line height of 1.4 or more. */
 const plain = {
+  initial: { ...bold, fontSize: 32, lineHeight: 45 },
   name: { ...bold, fontSize: 22, lineHeight: 31 },
   lead: { ...semibold, fontSize: 17, lineHeight: 25 },
   strong: { ...semibold, fontSize: 15, lineHeight: 22 },
@@ -27,7 +31,8 @@ const plain = {
 const english = {
   display: { ...condensed, fontSize: 48, lineHeight: 56 },
   title: { ...condensed, fontSize: 30, lineHeight: 36 },
-  figure: { ...condensed, fontSize: 28, lineHeight: 34 },
+  figure: numeral,
+  numeral,
   label: { ...condensed, fontSize: 15, lineHeight: 19, letterSpacing: 1.3 },
   heading: { ...capitals, fontSize: 14, lineHeight: 20 },
   tab: { ...capitals, fontSize: 10, lineHeight: 14 },
@@ -37,6 +42,7 @@ const japanese: Record<keyof typeof english, TextStyle> = {
   display: { ...systemBold, fontSize: 38, lineHeight: 56, letterSpacing: 2 },
   title: { ...systemBold, fontSize: 23, lineHeight: 36 },
   figure: { ...systemBold, fontSize: 17, lineHeight: 34 },
+  numeral,
   label: { ...systemBold, fontSize: 12, lineHeight: 19, letterSpacing: 0.4 },
   heading: { ...systemBold, fontSize: 15, lineHeight: 22 },
   tab: { ...systemBold, fontSize: 10, lineHeight: 14 },
@@ -49,13 +55,15 @@ export const presets: Record<Language, Record<Preset, TextStyle>> = {
   ja: { ...plain, ...japanese },
 };
 
-/** Text that is large already grows less with the phone's text size, as the system's titles do. */
+/** Text that is large already, or boxed in, grows less with the phone's text size. */
 export const maxTextScales: Partial<Record<Preset, number>> = {
   display: 1.2,
   code: 1.2,
   tab: 1.2,
+  badge: 1.3,
   title: 1.4,
   figure: 1.4,
+  numeral: 1.4,
   name: 1.5,
 };
 

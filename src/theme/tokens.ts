@@ -83,3 +83,14 @@ export const shadows = {
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.4 } as const;
+
+const framed = {
+  backgroundColor: colors.card,
+  borderWidth: sizes.border,
+  borderColor: colors.border,
+};
+
+export const surfaces = {
+  card: { ...framed, borderRadius: corners.card },
+  control: { ...framed, borderRadius: corners.control, minHeight: sizes.control },
+} as const;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addChips, suggestChips, unionChips } from '../../domain/chips';
+import { addChips, isPastedList, suggestChips, unionChips } from '../../domain/chips';
 
 test('pasting a list makes a chip of each entry', () => {
   expect(addChips([], 'ビール、焼酎,ワイン')).toEqual(['ビール', '焼酎', 'ワイン']);
@@ -32,4 +32,11 @@ test('suggestions leave out what is chosen and narrow as I type', () => {
   const usual = ['ビール', 'ハイボール', '日本酒'];
   expect(suggestChips(usual, ['びーる'], '')).toEqual(['ハイボール', '日本酒']);
   expect(suggestChips(usual, [], 'はい')).toEqual(['ハイボール']);
+});
+
+test('a pasted list becomes chips at once, but one being typed is left alone', () => {
+  expect(isPastedList('', 'ビール、焼酎,ワイン')).toBe(true);
+  expect(isPastedList('びーる', 'びーる、')).toBe(false);
+  expect(isPastedList('びーる、しょ', 'ビール、焼酎お湯割り')).toBe(false);
+  expect(isPastedList('びーるしょうちゅう', 'びーる、しょうちゅう')).toBe(false);
 });

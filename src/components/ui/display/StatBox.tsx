@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, corners, sizes, space, type Tone } from '../../../theme';
+import Text from '../text/Text';
+
+interface Props {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+export default function StatBox({ label, value, tone }: Props): ReactElement {
+  return (
+    <View accessible style={styles.box}>
+      <Text preset="label" tone="secondary" centered>
+        {label}
+      </Text>
+      <Text preset="figure" tone={tone} centered>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexGrow: 1,
+    padding: space.xs,
+    paddingTop: space.sm,
+    borderWidth: sizes.border,
+    borderColor: colors.strongBorder,
+    borderRadius: corners.small,
+  },
+});

@@ -1,0 +1,84 @@
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '../../../theme';
+import FormScrollView from './FormScrollView';
+import PullToRefresh from './PullToRefresh';
+import { TabBarShown } from './TabBarShown';
+import Wash from './Wash';
+
+interface Props {
+  /**
+   * A `page` scrolls, with margins and a gap between children. A `form` also keeps the focused
+   * field above the keyboard. A `cover` is a form centred on the wash. A `list` only fills the
+   * screen, for children that scroll themselves.
+   */
+  variant?: 'page' | 'form' | 'cover' | 'list';
+  header?: ReactNode;
+  /** Lets a tall header scroll away with the page. */
+  headerScrolls?: boolean;
+  /** Pinned within thumb's reach, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?(): Promise<unknown>;
+  children: ReactNode;
+}
+
+export default function Screen({
+  variant = 'page',
+  header,
+  headerScrolls,
+  footer,
+  onRefresh,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottom = useContext(TabBarShown) ? 0 : insets.bottom;
+  const [underStatusBar, setUnderStatusBar] = useState(false);
+  const Scroller = variant === 'page' ? ScrollView : FormScrollView;
+
+  return (
+    <View style={[styles.screen, { paddingTop: header ? 0 : insets.top, paddingBottom: bottom }]}>
+      {variant === 'cover' && <Wash />}
+      {!headerScrolls && header}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {variant === 'list' ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <Scroller
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+            scrollEventThrottle={16}
+            onScroll={
+              headerScrolls
+                ? ({ nativeEvent }) => setUnderStatusBar(nativeEvent.contentOffset.y > space.lg)
+                : undefined
+            }
+          >
+            {headerScrolls && header}
+            <View style={[styles.content, variant === 'cover' && styles.centered]}>{children}</View>
+          </Scroller>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+      {underStatusBar && <View style={[styles.statusBar, { height: insets.top }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  centered: { justifyContent: 'center', gap: space.xxl },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.page },
+});

@@ -1,0 +1,83 @@
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { colors, shadows, space, surfaces, tints } from '../../../theme';
+import TextButton from '../controls/TextButton';
+import { tintIcons } from '../display/tintIcons';
+import { useKit } from '../KitContext';
+import Icon from '../text/Icon';
+import Text from '../text/Text';
+import { useAnnouncement } from '../text/useAnnouncement';
+
+const GLANCE_MS = 3000;
+const READ_AND_ACT_MS = 8000;
+
+/** Clears the tab bar, or a pinned footer. */
+const LIFT = 84;
+
+export default function Toaster(): ReactElement {
+  const { overlays, clock } = useKit();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useStore(overlays, (state) => state.toast);
+  const { message, action, tint = 'good' } = toast ?? {};
+  const stay = action || tint !== 'good' ? READ_AND_ACT_MS : GLANCE_MS;
+
+  useAnnouncement(message);
+  useEffect(
+    () => toast && clock.after(stay, () => overlays.setState({ toast: undefined })),
+    [toast, stay, clock, overlays],
+  );
+
+  // Always mounted, since it only learns of a keyboard that opens while it is.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+      {toast && (
+        <View
+          style={[styles.toast, !action && styles.passThrough, { marginBottom: bottom + LIFT }]}
+        >
+          <Icon name={tintIcons[tint]} tone={tints[tint].tone} />
+          <Text
+            role={tint === 'danger' ? 'alert' : 'status'}
+            preset="smallStrong"
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              {...action}
+              tone="ember"
+              onPress={() => {
+                overlays.setState({ toast: undefined });
+                return action.onPress();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...surfaces.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.sheet,
+    borderColor: colors.strongBorder,
+    boxShadow: shadows.raised,
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: space.md },
+});
