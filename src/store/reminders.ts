@@ -34,7 +34,7 @@ export function openReminderChoices(
 export interface RemindersState {
   /** Why reminders won't arrive. After `declined`, unlike `denied`, the app may prompt again. */
   obstacle?: 'declined' | 'denied' | 'failed';
-  /** Missing until the first plan is made. */
+  /** Missing until the first plan is made, and while reminders are off. */
   plan?: readonly Reminder[];
 }
 
@@ -104,8 +104,9 @@ export function createReminders(
     }
 
     const { enabled, declined } = choices.getState();
-    if (enabled && access === 'denied') return { plan, obstacle: 'denied' };
-    return enabled && access === 'unasked' && declined ? { plan, obstacle: 'declined' } : { plan };
+    if (!enabled) return {};
+    if (access === 'denied') return { plan, obstacle: 'denied' };
+    return access === 'unasked' && declined ? { plan, obstacle: 'declined' } : { plan };
   }
 
   function planNow(prompting: Prompting): Promise<void> {

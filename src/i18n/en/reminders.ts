@@ -8,6 +8,7 @@ export const reminders = {
   time: 'Reminder time',
   headsUp: 'Heads-up before the day',
   headsUpChoice: (days: number): string => (days === 0 ? 'None' : plural(days, 'day')),
+  onTheDay: 'On the birthday',
   next: (instant: string): string => `Next: ${instant}`,
   noBirthdays: 'Add a friend’s birthday to get one',
   exactAlarms: 'Remind me on time',

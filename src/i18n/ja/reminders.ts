@@ -8,6 +8,7 @@ export const reminders: Strings['reminders'] = {
   time: '通知する時刻',
   headsUp: '事前のお知らせ',
   headsUpChoice: (days) => (days === 0 ? 'なし' : `${days}日前`),
+  onTheDay: '誕生日の当日',
   next: (instant) => `次回：${instant}`,
   noBirthdays: '友達の誕生日を登録すると届きます',
   exactAlarms: '時刻どおりに通知する',
