@@ -1,4 +1,12 @@
-import { createContext, useContext } from 'react';
+import {
+  Fragment,
+  createContext,
+  useContext,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useStore } from 'zustand';
 import type { Services } from '../services';
 import type { Stores } from '../store';
 import type { Account } from '../store/account';
@@ -9,7 +17,24 @@ interface AppValue {
   account: Account | undefined;
 }
 
-export const AppContext = createContext<AppValue | undefined>(undefined);
+const AppContext = createContext<AppValue | undefined>(undefined);
+
+interface Props {
+  services: Services;
+  stores: Stores;
+  children: ReactNode;
+}
+
+/** Its children start afresh for each account, so that no screen, sheet or toast outlives one. */
+export function AppProvider({ services, stores, children }: Props): ReactElement {
+  const account = useStore(stores.session, (session) => session.account);
+  const app = useMemo(() => ({ services, stores, account }), [services, stores, account]);
+  return (
+    <AppContext value={app}>
+      <Fragment key={account?.userId}>{children}</Fragment>
+    </AppContext>
+  );
+}
 
 function useApp(): AppValue {
   const app = useContext(AppContext);
@@ -25,9 +50,13 @@ export function useStores(): Stores {
   return useApp().stores;
 }
 
-/** For the screens behind sign-in. They are unmounted when the account closes. */
+/** For the screens behind sign-in. */
 export function useAccount(): Account {
   const { account } = useApp();
   if (!account) throw new Error('Used while signed out');
   return account;
+}
+
+export function useSignedIn(): boolean {
+  return useApp().account !== undefined;
 }

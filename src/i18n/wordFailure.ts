@@ -1,7 +1,9 @@
 import { failureKind } from '../api/failure';
+import { StorageFailure } from '../store/storage/failures';
 import type { Strings } from './en';
 
-/** An action fails either at the server or while writing to the phone's storage. */
-export function wordFailure(strings: Strings, error: unknown): string {
-  return strings.failures[failureKind(error) ?? 'notSaved'];
+export function wordFailure({ failures }: Strings, error: unknown): string {
+  return error instanceof StorageFailure
+    ? failures.notSaved
+    : failures[failureKind(error) ?? 'unexpected'];
 }

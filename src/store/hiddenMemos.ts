@@ -14,6 +14,8 @@ import type { Notebook } from './notebook';
 import type { Watchable } from './storage/document';
 import type { Shelf } from './storage/shelf';
 
+export const HIDDEN_MEMOS = 'hiddenMemos';
+
 /** The only holder of hidden memos. It is given no way to reach the API. */
 export interface HiddenMemos extends Watchable<{ memos: readonly HiddenMemo[] }> {
   /** The memo of a friend, shop or staff member, joined with those of records merged into it. */
@@ -28,7 +30,7 @@ export interface HiddenMemos extends Watchable<{ memos: readonly HiddenMemo[] }>
 export async function openHiddenMemos(shelf: Shelf, notebook: Notebook): Promise<HiddenMemos> {
   const lock = new Mutex();
   const stored = await shelf.collection({
-    name: 'hiddenMemos',
+    name: HIDDEN_MEMOS,
     schema: hiddenMemoSchema,
     bucketSize: 32,
     idOf: ({ id }) => id,

@@ -1,0 +1,36 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TabBar } from '../components/ui';
+import { useStrings } from '../context/LanguageContext';
+import { useAddedYou } from '../hooks/useAddedYou';
+import { showsTabBar } from './routes';
+import { TABS } from './tabs';
+
+export default function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const strings = useStrings();
+  const addedYou = useAddedYou();
+  const current = state.routes[state.index];
+  if (!showsTabBar(current && getFocusedRouteNameFromRoute(current))) return null;
+
+  return (
+    <TabBar
+      items={TABS.map(({ name, icon, selectedIcon }, index) => ({
+        title: strings.tabs[name],
+        icon,
+        selectedIcon,
+        selected: index === state.index,
+        badge: name === 'exchange' ? addedYou.length : undefined,
+        onPress() {
+          // On the open tab, its stack answers this by going back to its first screen.
+          navigation.emit({
+            type: 'tabPress',
+            target: state.routes[index]?.key,
+            canPreventDefault: true,
+          });
+          if (index !== state.index) navigation.navigate(name);
+        },
+      }))}
+    />
+  );
+}

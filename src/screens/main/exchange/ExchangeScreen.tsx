@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Header } from '../../../components/ui';
+import { useStrings } from '../../../context/LanguageContext';
+
+export default function ExchangeScreen(): ReactElement {
+  return <Header title={useStrings().tabs.exchange} />;
+}
