@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { pickLanguage } from './domain/language';
 import { KitProvider } from './src/components/ui';
@@ -19,9 +20,13 @@ interface Props {
 export default function App({ services }: Props): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   const { stores, chosenLanguage, failure, retry } = useLaunch(services);
+  const ready = Boolean((fontsLoaded || fontError) && (stores || failure));
 
-  // The splash screen stays until something is drawn.
-  if (!(fontsLoaded || fontError) || !(stores || failure)) return null;
+  useEffect(() => {
+    if (ready) hideSplashScreen();
+  }, [ready]);
+
+  if (!ready) return null;
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -4,10 +4,12 @@ import BottomBar from './BottomBar';
 import { TABS } from './tabs';
 import TabStack from './TabStack';
 import type { TabParams } from './types';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export default function TabNavigator(): ReactElement {
+  useReminderTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -15,10 +15,12 @@ interface Listeners {
 /** Opens the stores and keeps each signed-in account up to date, until it is cancelled. */
 export function launch(services: StoreServices, { onOpen, onFailure }: Listeners): Cancel {
   let stores: Stores | undefined;
+  let stopReminders: Cancel | undefined;
   let cancelled = false;
 
   function cancel(): void {
     cancelled = true;
+    stopReminders?.();
     void stores?.session.getState().account?.close();
   }
 
@@ -40,6 +42,7 @@ export function launch(services: StoreServices, { onOpen, onFailure }: Listeners
       ({ account }, before) => account !== before.account && keepUp(account),
     );
     keepUp(opened.session.getState().account);
+    stopReminders = opened.reminders.start();
     onOpen(opened);
   }, fail);
 

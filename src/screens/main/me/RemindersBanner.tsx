@@ -13,7 +13,7 @@ export default function RemindersBanner(): ReactElement | null {
 
   const remedies = {
     declined: { title: words.allow, onPress: reminders.retry },
-    denied: { title: actions.openSettings, onPress: system.openSettings },
+    denied: { title: actions.settings, onPress: system.openSettings },
     failed: { title: actions.retry, onPress: reminders.retry },
   };
   return (
