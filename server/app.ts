@@ -29,8 +29,9 @@ export interface AppOptions extends Omit<Services, 'limits' | 'log' | 'providers
   log?: Log;
 }
 
-/** Each names its routes by their full paths. */
+/** Each names its routes by their full paths. They are tried in order, so the busiest comes first. */
 const ROUTERS = [
+  syncRouter,
   healthRouter,
   authRouter,
   socialRouter,
@@ -39,13 +40,13 @@ const ROUTERS = [
   profilesRouter,
   exchangesRouter,
   shopSharesRouter,
-  syncRouter,
   venuesRouter,
 ];
 
 /** Replies are made afresh each time, and the fastest levels already save most of the bytes. */
 const FAST_COMPRESSION = {
   level: constants.Z_BEST_SPEED,
+  chunkSize: 256 * 1024,
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 

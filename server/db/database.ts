@@ -4,6 +4,7 @@ import { Pool } from 'pg';
 import { silentLog, type Log } from '../log';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const PROBE_IDLE_AFTER_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -16,6 +17,7 @@ export function openDatabase(url: string, log: Log = silentLog): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_IDLE_AFTER_MS,
   });
   // Unheard, a cut connection would end the process. The pool speaks for idle ones only.
   pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));

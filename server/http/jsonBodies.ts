@@ -1,4 +1,4 @@
-import express, { Router } from 'express';
+import express, { type RequestHandler } from 'express';
 import type { Limits } from '../limits/limits';
 import { HttpError } from './errors';
 
@@ -8,18 +8,17 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
 }
 
 /** Reads JSON bodies within the limits on size and nesting. */
-export function jsonBodies({ bodyBytes, syncBodyBytes, nesting }: Limits): Router {
-  return Router()
-    .use('/sync', express.json({ limit: syncBodyBytes }))
-    .use(express.json({ limit: bodyBytes }))
-    .use((request, _response, next) => {
+export function jsonBodies({ bodyBytes, syncBodyBytes, nesting }: Limits): RequestHandler[] {
+  const small = express.json({ limit: bodyBytes });
+  const large = express.json({ limit: syncBodyBytes });
+  return [
+    (request, response, next) =>
+      (request.path === '/sync' ? large : small)(request, response, next),
+    (request, _response, next) => {
       if (nestsDeeperThan(nesting, request.body)) {
-        throw new HttpError(
-          400,
-          'too_deep',
-          `The body is nested more than ${nesting} levels deep.`,
-        );
+        throw new HttpError(400, 'too_deep', `The body nests more than ${nesting} levels deep.`);
       }
       next();
-    });
+    },
+  ];
 }

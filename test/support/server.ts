@@ -79,6 +79,19 @@ export async function signInByCode(
   return { ...reply, email, api: connect(reply.token) };
 }
 
+/** Much quicker, for when signing in is not the point. */
+export async function signInWithoutMail(
+  connect: Connect,
+  services: Pick<AppOptions, 'db' | 'clock'>,
+  email = newEmail(),
+): Promise<TestUser> {
+  const reply = await openSession(
+    services,
+    await userIdForEmail(services.db, email, services.clock.now()),
+  );
+  return { ...reply, email, api: connect(reply.token) };
+}
+
 /** The real server on a free loopback port, with a database and an SMTP inbox of its own. */
 export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | 'clock'>> = {}) {
   const [database, inbox, http] = await Promise.all([
@@ -106,12 +119,7 @@ export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | '
       sendRaw(url + path, method, raw),
 
     signIn: (email?: string) => signInByCode(connect, inbox, email),
-
-    /** A session without the mail, which is much quicker. */
-    async newSession(email = newEmail()): Promise<TestUser> {
-      const reply = await openSession({ db, clock }, await userIdForEmail(db, email, clock.now()));
-      return { ...reply, email, api: connect(reply.token) };
-    },
+    newSession: (email?: string) => signInWithoutMail(connect, { db, clock }, email),
 
     async close() {
       await Promise.all([http.close(), inbox.close()]);

@@ -61,12 +61,14 @@ export const anEncounter = (
 /** Every page after the cursor, as records by id. */
 export async function pullAll({ records }: Api, from: string | null = null) {
   const pulled = new Map<string, AnyRecord>();
-  for (let cursor = from, pages = 1; ; pages++) {
+  const pageCursors: (string | null)[] = [];
+  for (let cursor = from; ;) {
+    pageCursors.push(cursor);
     const reply = await records.sync({ cursor, changes: {} });
     if (reply.reset) throw new Error('The server does not know the cursor.');
     for (const kind of KINDS)
       for (const record of reply.changes[kind] ?? []) pulled.set(record.id, record);
     cursor = reply.cursor;
-    if (!reply.more) return { pulled, cursor, pages };
+    if (!reply.more) return { pulled, cursor, pageCursors };
   }
 }
