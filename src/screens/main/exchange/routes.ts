@@ -8,6 +8,8 @@ export interface ExchangeParams {
   MergeTarget: { kind: MergeKind; sourceId: string };
   Merge: { kind: MergeKind; sourceId: string; targetId: string };
   ProfileEdit: undefined;
+  PossibleDuplicates: undefined;
+  RecentlyDeleted: undefined;
 }
 
 export const exchangeRoutes: Routes<ExchangeParams> = {
