@@ -11,6 +11,8 @@ export interface Copy {
   userId: string;
   /** The profile's nickname, if it has one. */
   nickname?: string;
+  people: number;
+  shops: number;
   unsentChanges: number;
   hiddenMemos: number;
   privateFields: Trait[];
@@ -23,11 +25,14 @@ export async function describeCopy({
   hiddenMemos,
 }: Account): Promise<Copy> {
   await notebook.complete();
+  const { book, unsent } = notebook.getState();
   const mine = profile.getState();
   return {
     userId,
     nickname: mine.values.nickname,
-    unsentChanges: notebook.getState().unsent + Number(hasUnsent(mine)),
+    people: book.people().length,
+    shops: book.shops().length,
+    unsentChanges: unsent + Number(hasUnsent(mine)),
     hiddenMemos: hiddenMemos.getState().memos.filter(({ text }) => text).length,
     privateFields: privateFields(mine),
   };

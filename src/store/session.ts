@@ -17,6 +17,8 @@ export interface SessionState {
   account?: Account;
   /** The server ended the last session; the user didn't. */
   expired: boolean;
+  /** The user has just deleted their account. */
+  deleted?: boolean;
 }
 
 export interface Session extends Watchable<SessionState> {
@@ -86,7 +88,7 @@ export async function openSession(
         const account = await open(credentials, await storage.keys());
         await account.profile.receive(profile);
         await vault.write(JSON.stringify(credentials));
-        setState({ account, expired: false });
+        setState({ account, expired: false, deleted: undefined });
       }),
 
     signOut: (options) =>
@@ -105,6 +107,7 @@ export async function openSession(
         if (!account) return;
         await account.online((api) => api.account.delete());
         await leave(account, false, true);
+        setState({ deleted: true });
       }),
 
     copies: () => lock.runExclusive(() => listCopies(services)),

@@ -22,6 +22,6 @@ export async function fetchTicket(
   const outcome = new URL(returned).searchParams;
   if (outcome.get('error') === 'cancelled') return undefined;
   const ticket = outcome.get('ticket');
-  if (!ticket) throw new ApiFailure('refused');
+  if (!ticket) throw new ApiFailure('refused', 'wrong_ticket');
   return { ticket, verifier };
 }

@@ -1,3 +1,30 @@
 import type { Strings } from '../en';
 
-export const auth: Strings['auth'] = {};
+const TRY_AGAIN = 'ログインできませんでした。もう一度お試しください。';
+
+export const auth: Strings['auth'] = {
+  emailHint: 'パスワードは不要です。はじめての方もこのまま登録できます。',
+  sendCode: '確認コードを受け取る',
+  or: 'または',
+  continueWith: (provider) => `${provider}で続ける`,
+  lastUsed: '前回使用',
+  providersUnknown: 'ほかのログイン方法を読み込めませんでした。',
+  accountDeleted: 'アカウントを削除しました。',
+  codeTitle: '確認コードの入力',
+  codeSentTo: '次のアドレスに6桁のコードを送りました。',
+  code: '確認コード',
+  codeHint: '有効期限は10分です。届かないときは迷惑メールフォルダもご確認ください。',
+  signIn: 'ログイン',
+  resend: 'コードを再送する',
+  resendIn: (seconds) => `あと${seconds}秒で再送できます`,
+  resent: '新しいコードを送りました。',
+  refusals: {
+    wrong_code: 'コードが違うか、有効期限が切れています。入力し直すか、コードを再送してください。',
+    mail_unavailable: 'コードを送れませんでした。しばらくしてからもう一度お試しください。',
+    wrong_ticket: TRY_AGAIN,
+    provider_unavailable: TRY_AGAIN,
+    method_in_use:
+      'すでに別のなじみアカウントで使われています。こちらで使うには、その方法でログインして、先にそのアカウントを削除してください。',
+    has_email: 'このアカウントには、すでにメールアドレスが登録されています。',
+  },
+};

@@ -1,7 +1,53 @@
 import type { ReactElement } from 'react';
-import { Header } from '../../../components/ui';
+import { Card, ListRow, Screen } from '../../../components/ui';
+import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
+import type { ScreenProps } from '../../../navigation/types';
+import ExportRow from './account/ExportRow';
+import SignOutRow from './account/SignOutRow';
+import LanguageRow from './LanguageRow';
+import MeHeader from './MeHeader';
+import RemindersBanner from './RemindersBanner';
+import RemindersCard from './RemindersCard';
+import SyncCard from './SyncCard';
 
-export default function MeScreen(): ReactElement {
-  return <Header title={useStrings().tabs.me} />;
+export default function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElement {
+  const { sync } = useAccount();
+  const { account, me } = useStrings();
+  return (
+    <Screen header={<MeHeader />} onRefresh={sync.now}>
+      <RemindersBanner />
+      <SyncCard />
+      <RemindersCard />
+      <Card rows title={me.myData}>
+        <ExportRow />
+      </Card>
+      <Card rows title={me.app}>
+        <LanguageRow />
+        <ListRow
+          chevron
+          icon="information-circle-outline"
+          title={me.about.title}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
+      <Card rows title={me.account}>
+        <ListRow
+          chevron
+          icon="key-outline"
+          title={account.methods.title}
+          onPress={() => navigation.navigate('SignInMethods')}
+        />
+        <SignOutRow />
+        <ListRow
+          chevron
+          icon="trash-outline"
+          tint="danger"
+          tone="danger"
+          title={account.deletion.title}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+    </Screen>
+  );
 }
