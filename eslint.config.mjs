@@ -32,7 +32,7 @@ const notOnHermes = [
 ].map((selector) => ({ selector, message: 'Hermes, the phone’s engine, may lack this.' }));
 
 export default defineConfig(
-  globalIgnores(['dist', '**/.expo', 'test-results']),
+  globalIgnores(['dist', '**/.expo', 'test-results', '**/*.scratch.*']),
   expo,
   { files: ['**/*.{ts,tsx}'], rules: typescript.configs.strict.at(-1).rules },
   { rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-empty': 'error' } },
