@@ -7,6 +7,7 @@ import { dates } from './dates';
 import { exchange } from './exchange';
 import { failures } from './failures';
 import { fields } from './fields';
+import { forms } from './forms';
 import { hereNow } from './hereNow';
 import { me } from './me';
 import { merge } from './merge';
@@ -28,6 +29,7 @@ export const en = {
   exchange,
   failures,
   fields,
+  forms,
   hereNow,
   me,
   merge,

@@ -8,6 +8,7 @@ import { dates } from './dates';
 import { exchange } from './exchange';
 import { failures } from './failures';
 import { fields } from './fields';
+import { forms } from './forms';
 import { hereNow } from './hereNow';
 import { me } from './me';
 import { merge } from './merge';
@@ -29,6 +30,7 @@ export const ja: Strings = {
   exchange,
   failures,
   fields,
+  forms,
   hereNow,
   me,
   merge,

@@ -1,0 +1,112 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { memoSchema } from '../../domain/fields';
+import { canonical, sameValue } from '../../domain/text';
+import { useToast } from '../components/ui';
+import { useAccount, useServices } from '../context/AppContext';
+import { useStrings } from '../context/LanguageContext';
+import { formDraftSchema } from '../store/formDraft';
+import type { Submission } from '../store/records';
+import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+
+/** The form holds a hidden memo only once the user has typed in it. */
+const hiddenSchema = z.object({ hiddenMemo: memoSchema.optional() });
+export type Hidden = z.infer<typeof hiddenSchema>;
+
+interface Options<Typed, Parsed> {
+  schema: z.ZodType<Parsed, Typed>;
+  /** Read once, when the form opens. */
+  initial: NoInfer<Parsed>;
+  /** Left out for a new record. */
+  id?: string;
+  save(submission: Submission<Parsed> & { before: Parsed }): Promise<unknown>;
+  /** Takes the form off its stack. Left out, it goes back. */
+  onSaved?(id: string): unknown;
+}
+
+export interface RecordForm<Typed extends FieldValues, Parsed> extends Pick<LeaveGuard, 'leave'> {
+  form: UseFormReturn<Typed & Hidden, unknown, Parsed & Hidden>;
+  id: string;
+  /** For Save's `onPress`, which words a failure. The form then stays as it is. */
+  submit(): Promise<void>;
+}
+
+/** A cleared choice is `null` in a form and missing in a record. */
+function differ(a: FieldValues, b: FieldValues): boolean {
+  return Object.keys({ ...a, ...b }).some(
+    (field) => !sameValue(a[field] ?? null, b[field] ?? null),
+  );
+}
+
+/** A full disk mustn't interrupt typing or leaving. Save is what reports it. */
+async function quietly(write: Promise<void>): Promise<void> {
+  await Promise.allSettled([write]);
+}
+
+/**
+ * The form of a screen that edits one record. Every change is kept as a draft under the screen's
+ * name and params, until it is saved or discarded, and the same screen opens on that draft.
+ */
+export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
+  schema,
+  initial,
+  id: givenId,
+  save,
+  onSaved,
+}: Options<Typed, Parsed>): RecordForm<Typed, Parsed> {
+  const { forms } = useStrings();
+  const { random } = useServices();
+  const { drafts } = useAccount();
+  const navigation = useNavigation();
+  const { name, params } = useRoute();
+  const toast = useToast();
+
+  const [{ route, key, id, before, start, resolver }] = useState(() => {
+    const key = canonical({ name, params: params ?? {} });
+    const draft = drafts.read(key, formDraftSchema);
+    return {
+      key,
+      route: { name, params },
+      id: givenId ?? draft?.id ?? random.uuid(),
+      before: { ...initial, ...draft?.before },
+      start: { ...initial, ...draft?.values },
+      resolver: zodResolver(schema.and(hiddenSchema)),
+    };
+  });
+  const form = useForm<Typed & Hidden, unknown, Parsed & Hidden>({
+    resolver,
+    defaultValues: start as DefaultValues<Typed & Hidden>,
+  });
+  const [changed, setChanged] = useState(() => differ(before, start));
+  const { leave, hasLeft } = useLeaveGuard(changed, () => quietly(drafts.discard(key)));
+
+  const onOpen = useEffectEvent(() => changed && toast(forms.restored));
+  const onChange = useEffectEvent((values: FieldValues) => {
+    if (hasLeft()) return;
+    const worthKeeping = differ(before, values);
+    setChanged(worthKeeping);
+    void quietly(
+      worthKeeping
+        ? drafts.keep(key, { route, id, before, values: { ...values } })
+        : drafts.discard(key),
+    );
+  });
+  useEffect(() => {
+    onOpen();
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => onChange(values),
+    });
+  }, [form]);
+
+  async function store({ hiddenMemo, ...values }: Parsed & Hidden): Promise<void> {
+    if (hasLeft()) return;
+    await save({ id, values: values as Parsed, before, hiddenMemo });
+    await leave(() => (onSaved ? onSaved(id) : navigation.goBack()));
+  }
+
+  return { form, id, leave, submit: () => form.handleSubmit(store)() };
+}
