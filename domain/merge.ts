@@ -70,7 +70,7 @@ export function planFriendMerge(target: Friend, source: Friend): MergePlan<Frien
   return choose(combined, ['nickname', 'reading', 'appearance', 'birthday'], sides);
 }
 
-export function planShopMerge(target: Shop, source: Shop): MergePlan<ShopInput> {
+export function planShopMerge(target: ShopInput, source: ShopInput): MergePlan<ShopInput> {
   const placeOf = ({ lat, lng, placeId }: Partial<ShopInput>): Partial<ShopInput> => ({
     ...(lat !== undefined && { lat, lng }),
     ...(placeId !== undefined && { placeId }),

@@ -1,8 +1,10 @@
 import { hasUnsent } from '../../domain/myProfile';
 import type { Services } from '../services';
 import { createAccess, type Access } from './access';
+import { createCodes, type Codes } from './codes';
 import { openDrafts, type Drafts } from './drafts';
 import { openHiddenMemos, type HiddenMemos } from './hiddenMemos';
+import { openKeptCodes, type KeptCodes } from './keptCodes';
 import { openLinks, type Links } from './links';
 import { createMemoTransfer, type MemoTransfer } from './memoTransfer';
 import { openNotebook, type Notebook } from './notebook';
@@ -10,6 +12,7 @@ import { createOnline, type Online } from './online';
 import { openProfile, type Profile } from './profile';
 import { createRecords, type Records } from './records';
 import { syncRecords } from './recordSync';
+import { openShopShares, type ShopShares } from './shopShares';
 import { openShelf } from './storage/shelf';
 import { createSync, type Sync, type SyncStep } from './sync';
 import { makeUpForDamage, openSyncProgress, type SyncProgress } from './syncProgress';
@@ -27,6 +30,9 @@ export interface Account {
   access: Access;
   profile: Profile;
   links: Links;
+  codes: Codes;
+  keptCodes: KeptCodes;
+  shopShares: ShopShares;
   tonight: Tonight;
   drafts: Drafts;
   sync: Sync;
@@ -61,15 +67,30 @@ export async function openAccount(
   const now = (): number => clock.now() + syncProgress.getState().clockOffset;
 
   const openingNotebook = openNotebook({ shelf, now, onEdited: sync.soon });
-  const [notebook, syncProgress, profile, tonight, drafts, hiddenMemos, links] = await Promise.all([
+  const openingTonight = openTonight(shelf, clock, closed);
+  const lookUp: Codes['lookUp'] = (code) => codes.lookUp(code);
+  const [
+    notebook,
+    syncProgress,
+    profile,
+    tonight,
+    drafts,
+    hiddenMemos,
+    links,
+    shopShares,
+    keptCodes,
+  ] = await Promise.all([
     openingNotebook,
     openSyncProgress(shelf),
     openProfile({ shelf, online, onEdited: sync.soon }),
-    openTonight(shelf, clock, closed),
+    openingTonight,
     openDrafts(shelf),
     openingNotebook.then((notebook) => openHiddenMemos(shelf, notebook)),
     openingNotebook.then((notebook) => openLinks({ shelf, notebook, online, random, now })),
+    openShopShares({ shelf, online, now }),
+    openingTonight.then((tonight) => openKeptCodes({ shelf, tonight, lookUp })),
   ]);
+  const codes = createCodes({ online, profile, links, shopShares });
 
   const steps: SyncStep[] = [
     { run: () => notebook.complete().then(() => makeUpForDamage(syncProgress, shelf.unreadable)) },
@@ -84,6 +105,7 @@ export async function openAccount(
     },
     // After records, so that a profile version another phone has applied isn't applied again.
     { run: links.refresh },
+    { run: keptCodes.lookUpWaiting, hasUnsent: keptCodes.hasWaiting },
   ];
 
   return {
@@ -92,6 +114,9 @@ export async function openAccount(
     hiddenMemos,
     profile,
     links,
+    codes,
+    keptCodes,
+    shopShares,
     tonight,
     drafts,
     sync,

@@ -38,6 +38,8 @@ export interface Links extends Watchable<LinksState> {
   /** Unlink or Remove. Needs a connection. The friend's record stays as it stands. */
   end(profileId: string): Promise<void>;
   refresh(): Promise<void>;
+  /** Asks who is linked, and leaves the friends as they are. Resolves with whether there was news. */
+  poll(): Promise<boolean>;
   hasEnded: HasEnded;
 }
 
@@ -88,8 +90,16 @@ export async function openLinks({ shelf, notebook, online, random, now }: Needs)
     setState(await progress.update(() => ({ syncedAt })));
   }
 
+  const poll: Links['poll'] = () =>
+    calls.runExclusive(async () => {
+      const before = state.getState().profiles;
+      await fetchSince(progress.getState().syncedAt);
+      return state.getState().profiles !== before;
+    });
+
   return {
     ...state,
+    poll,
     hasEnded: (profileId) =>
       state.getState().syncedAt !== undefined && !stored.items.has(profileId),
 
@@ -127,7 +137,7 @@ export async function openLinks({ shelf, notebook, online, random, now }: Needs)
       }),
 
     async refresh() {
-      await calls.runExclusive(() => fetchSince(progress.getState().syncedAt));
+      await poll();
       await notebook.change((book, time) =>
         book.people().flatMap(({ id, friend }): Edit[] => {
           const profile = friend.linkedProfileId && stored.items.get(friend.linkedProfileId);

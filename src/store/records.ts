@@ -1,5 +1,6 @@
 import { isAlive } from '../../domain/alive';
 import { deletionEdit, restoreEdits } from '../../domain/deletion';
+import { distinctionEdits } from '../../domain/duplicates';
 import { changedFields, meetingEdits, type Edit, type Meeting } from '../../domain/edits';
 import type { EncounterInput, FriendInput, ShopInput, StaffInput } from '../../domain/fields';
 import { friendMergeEdits, shopMergeEdits, type HasEnded } from '../../domain/merge';
@@ -40,6 +41,8 @@ export interface Records {
   restore(kind: MergeKind, id: string): Promise<void>;
   mergeFriends(choice: MergeChoice<FriendInput>): Promise<void>;
   mergeShops(choice: MergeChoice<ShopInput>): Promise<void>;
+  /** "Not the same", or with `false` its Undo. */
+  tellApart(kind: MergeKind, ids: [string, string], distinct: boolean): Promise<void>;
 }
 
 interface Needs {
@@ -116,6 +119,8 @@ export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs
           : [];
       }),
     restore: (kind, id) => notebook.change((book) => restoreEdits(book, kind, id)),
+    tellApart: (kind, ids, distinct) =>
+      notebook.change((book) => distinctionEdits(book, kind, ids, distinct)),
     mergeFriends: (choice) =>
       save(choice.targetId, choice.hiddenMemo, (book, now) => {
         const [target, source] = pairOf(book.person, choice);
