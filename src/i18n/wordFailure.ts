@@ -2,8 +2,7 @@ import { failureKind } from '../api/failure';
 import { StorageFailure } from '../store/storage/failures';
 import type { Strings } from './en';
 
-export function wordFailure({ failures }: Strings, error: unknown): string {
-  return error instanceof StorageFailure
-    ? failures.notSaved
-    : failures[failureKind(error) ?? 'unexpected'];
+export function wordFailure(strings: Strings, error: unknown): string {
+  if (error instanceof StorageFailure) return strings.failures.notSaved;
+  return strings.failures[failureKind(error) ?? 'unexpected'];
 }

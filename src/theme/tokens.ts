@@ -3,6 +3,7 @@ export const colors = {
   band: '#15151B',
   card: '#1B1B22',
   sheet: '#25252E',
+  toast: '#32323D',
   border: '#2F2F38',
   strongBorder: '#464651',
   wash: '#171F38',

@@ -46,7 +46,7 @@ export default function IndexRail<T extends string>({
       <View
         ref={rail}
         style={[styles.rail, { maxHeight: entries.length * sizes.target }]}
-        onMoveShouldSetResponderCapture={() => true}
+        onStartShouldSetResponderCapture={() => true}
         onResponderTerminationRequest={() => false}
         onResponderGrant={(event) => {
           underThumb.current = undefined;
@@ -79,7 +79,12 @@ export default function IndexRail<T extends string>({
 }
 
 const styles = StyleSheet.create({
-  edge: { width: sizes.target, justifyContent: 'center', paddingVertical: space.xs },
+  edge: {
+    width: sizes.target,
+    justifyContent: 'center',
+    marginLeft: -space.sm,
+    paddingVertical: space.xs,
+  },
   rail: { flex: 1 },
   entry: { flex: 1, minHeight: 0, alignItems: 'center', justifyContent: 'center' },
   mark: {

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderRadius: corners.chip,
   },
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
 });

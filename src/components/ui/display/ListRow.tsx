@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { colors, sizes, space, type Tint, type Tone } from '../../../theme';
 import type { PressHandler } from '../controls/action';
 import Touchable from '../controls/Touchable';
+import { useLargeText } from '../layout/useLargeText';
 import Icon, { type IconName } from '../text/Icon';
 import Text from '../text/Text';
 import Avatar from './Avatar';
@@ -55,13 +56,16 @@ export default function ListRow({
   onPress,
   ...target
 }: ListRowProps): ReactElement {
-  const lines = clipped ? 1 : undefined;
+  // Large text needs the room that the avatar or icon would take.
+  const large = useLargeText();
+  const clippedLines = large ? 2 : 1;
+  const lines = clipped ? clippedLines : undefined;
   const content = (
     <>
-      {avatar !== undefined && <Avatar name={avatar} />}
-      {icon && <IconWell icon={icon} tint={tint} />}
+      {!large && avatar !== undefined && <Avatar name={avatar} />}
+      {!large && icon && <IconWell icon={icon} tint={tint} />}
       <View style={styles.words}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, large && styles.wrapping]}>
           <Text preset="strong" tone={tone} numberOfLines={lines}>
             {title}
           </Text>
@@ -125,7 +129,8 @@ const styles = StyleSheet.create({
   besideControl: { paddingRight: space.sm },
   pressed: { backgroundColor: colors.glass },
   words: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
   end: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, maxWidth: '35%' },
   control: { maxWidth: '45%', paddingRight: space.lg, paddingVertical: space.sm },
   // Just outside the row, so that `Rows` clips the last one.

@@ -25,6 +25,7 @@ export default function StatBox({ label, value, tone }: Props): ReactElement {
 const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     padding: space.xs,
     paddingTop: space.sm,
     borderWidth: sizes.border,

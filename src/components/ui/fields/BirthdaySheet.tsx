@@ -6,6 +6,7 @@ import Button from '../controls/Button';
 import SwitchRow from '../controls/SwitchRow';
 import { useKit } from '../KitContext';
 import Rows from '../layout/Rows';
+import Stack from '../layout/Stack';
 import Sheet from '../overlays/Sheet';
 import DateField from './DateField';
 import NumberGrid from './NumberGrid';
@@ -74,19 +75,27 @@ export default function BirthdaySheet({ label, value, onChange, onClose }: Props
       onChange: chooseDate,
     };
     if (datePicker.presentation === 'dialog') return <DateField {...choice} />;
-    return <datePicker.Picker {...choice} mode="date" language={language} onDismiss={onClose} />;
+    return (
+      <Stack centered>
+        <datePicker.Picker {...choice} mode="date" language={language} onDismiss={onClose} />
+      </Stack>
+    );
   }
 
   return (
     <Sheet
       title={label}
       onClose={onClose}
-      footer={<Button title={actions.done} disabled={!month || !day} onPress={finish} />}
+      footer={
+        <>
+          <Rows>
+            <SwitchRow title={controls.knowYear} value={Boolean(year)} onChange={knowYear} />
+          </Rows>
+          <Button title={actions.done} disabled={!month || !day} onPress={finish} />
+        </>
+      }
     >
       {drawChoice()}
-      <Rows>
-        <SwitchRow title={controls.knowYear} value={Boolean(year)} onChange={knowYear} />
-      </Rows>
     </Sheet>
   );
 }

@@ -107,8 +107,19 @@ export default function ChipInput({
 }
 
 const styles = StyleSheet.create({
-  frame: { flexWrap: 'wrap', alignContent: 'center', columnGap: space.sm, paddingLeft: space.md },
-  entry: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 3 * sizes.target },
+  frame: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexBasis: 3 * sizes.target,
+    marginRight: -space.md,
+  },
   input: { paddingHorizontal: 0 },
   suggestions: { marginVertical: -space.xs },
   suggestionLine: { gap: space.sm },

@@ -3,6 +3,7 @@ import { useLanguage, useStrings } from '../../../context/LanguageContext';
 import type { DatePickerProps } from '../../../device/datePicker';
 import Button from '../controls/Button';
 import { useKit } from '../KitContext';
+import Stack from '../layout/Stack';
 import Sheet from '../overlays/Sheet';
 
 export type DateChoice = Omit<DatePickerProps, 'language' | 'onDismiss'>;
@@ -36,7 +37,9 @@ export default function DatePickerSheet({
       onClose={onClose}
       footer={<Button title={actions.done} onPress={() => choose(draft)} />}
     >
-      <Picker {...picker} onChange={setDraft} />
+      <Stack centered>
+        <Picker {...picker} onChange={setDraft} />
+      </Stack>
     </Sheet>
   );
 }

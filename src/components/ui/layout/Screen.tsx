@@ -34,10 +34,17 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottom = useContext(TabBarShown) ? 0 : insets.bottom;
   const [underStatusBar, setUnderStatusBar] = useState(false);
+  // A page scrolls on beneath the home bar; a footer or a list stops short of it.
+  const scrollsToEdge = variant !== 'list' && !footer;
   const Scroller = variant === 'page' ? ScrollView : FormScrollView;
 
   return (
-    <View style={[styles.screen, { paddingTop: header ? 0 : insets.top, paddingBottom: bottom }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: header ? 0 : insets.top, paddingBottom: scrollsToEdge ? 0 : bottom },
+      ]}
+    >
       {variant === 'cover' && <Wash />}
       {!headerScrolls && header}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -58,6 +65,7 @@ export default function Screen({
           >
             {headerScrolls && header}
             <View style={[styles.content, variant === 'cover' && styles.centered]}>{children}</View>
+            {scrollsToEdge && <View style={{ height: bottom }} />}
           </Scroller>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -20,9 +20,10 @@ export default memo(function Wash(): ReactElement {
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
         <Line
           x1="0"
-          y1="72%"
+          y1="42%"
           x2="100%"
-          y2="18%"
+          y2="42%"
+          transform="skewY(-7)"
           stroke={tones.accent}
           strokeOpacity={0.16}
           strokeWidth={1.5}

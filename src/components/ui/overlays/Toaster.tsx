@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.md,
-    backgroundColor: colors.sheet,
+    backgroundColor: colors.toast,
     borderColor: colors.strongBorder,
     boxShadow: shadows.raised,
   },
