@@ -22,6 +22,14 @@ export const forms = {
     entry: 'For your eyes only',
     none: 'Nothing here yet. Write one from Edit.',
   },
+  unknownShop: 'Unknown shop',
+  meeting: {
+    none: 'Note where you met',
+    tonight: (shop: string): string => `Met tonight at ${shop}`,
+    earlier: (shop: string, day: string): string => `Met on ${day} at ${shop}`,
+    changeShop: 'Change shop',
+    changeDate: 'Change date',
+  },
   shopPicker: {
     title: 'Choose a shop',
     search: 'Find or add a shop',

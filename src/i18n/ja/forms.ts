@@ -30,6 +30,14 @@ export const forms: Strings['forms'] = {
     entry: '自分だけが見られるメモ',
     none: 'まだありません。「編集」から書けます。',
   },
+  unknownShop: '不明なお店',
+  meeting: {
+    none: '会ったお店も記録する',
+    tonight: (shop) => `今夜 ${shop} で会った`,
+    earlier: (shop, day) => `${day}に ${shop} で会った`,
+    changeShop: 'お店を変更',
+    changeDate: '日付を変更',
+  },
   shopPicker: {
     title: 'お店を選ぶ',
     search: '店名で検索・追加',
