@@ -73,7 +73,7 @@ export function sortKey(text: string): string {
   let voicings = '';
   let sizes = '';
   let base = '';
-  for (const char of fold(text).normalize('NFD')) {
+  for (const char of toHiragana(fold(text).normalize('NFD'))) {
     const mark = VOICING_MARKS.indexOf(char);
     if (mark >= 0) {
       voicings = voicings.slice(0, -1) + String(mark + 1);

@@ -5,15 +5,19 @@ const ALL_KANA = /^[ぁ-ゖー]+$/;
 const UNFINISHED = /[b-df-hj-np-tv-z]$/;
 const SYLLABLE_ENDINGS = ['', 'a', 'i', 'u', 'e', 'o', 'hi'];
 
-/** `mat` may go on as また, まち, まつ… or, doubled, as まっ. */
+/** `nam` may go on as なま, なみ, なむ…, doubled as なっ, or before `b` as なん. */
 function completions(word: string): string[] {
   if (!UNFINISHED.test(word)) return [word];
-  return [...SYLLABLE_ENDINGS.map((ending) => word + ending), word.replace(/(?!^)[^n]$/, 'xtu')];
+  return [
+    ...SYLLABLE_ENDINGS.map((ending) => word + ending),
+    word.replace(/(?!^)[^n]$/, 'っ'),
+    word.replace(/(?!^)m$/, 'ん'),
+  ];
 }
 
-/** `kenichi` is けにち or けんいち, and `namba` is なんば. */
-function readingsOfN(word: string): string[] {
-  const plain = word.replace(/m(?=[bp])/g, 'n');
+/** `kenichi` is けにち or けんいち, `namba` is なんば, and `matcha` is まっちゃ. */
+function hepburnReadings(word: string): string[] {
+  const plain = word.replace(/m(?=[bp])/g, 'ん').replace(/t(?=ch)/g, 'っ');
   const splits = [...plain.matchAll(/(?!^)n(?=[aiueoy])/g)];
   return [
     plain,
@@ -32,7 +36,7 @@ function withLooseVowels(kana: string): string {
 export function kanaPatterns(word: string): string[] {
   if (!SPELLABLE.test(word)) return [];
   const spellings = completions(word)
-    .flatMap(readingsOfN)
+    .flatMap(hepburnReadings)
     // On a keyboard, `nn` is one ん.
     .flatMap((romaji) => [toKana(romaji), toKana(romaji.replaceAll('nn', 'ん'))]);
   return [...new Set(spellings)].filter((kana) => ALL_KANA.test(kana)).map(withLooseVowels);
