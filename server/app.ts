@@ -29,9 +29,8 @@ export interface AppOptions extends Omit<Services, 'limits' | 'log' | 'providers
   log?: Log;
 }
 
-/** Each names its routes by their full paths. They are tried in order, so the busiest comes first. */
+/** Each names its routes by their full paths. */
 const ROUTERS = [
-  syncRouter,
   healthRouter,
   authRouter,
   socialRouter,
@@ -73,6 +72,8 @@ export function createApp({
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  // Sync's bodies are large, so it decodes them itself, once it knows who is asking.
+  app.use(syncRouter(context));
   app.use(jsonBodies(services.limits));
   app.use(ROUTERS.map((router) => router(context)));
   app.use(() => {

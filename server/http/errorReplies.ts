@@ -5,17 +5,14 @@ import type { Log } from '../log';
 import { HttpError, RateLimited } from './errors';
 
 /** How Express and its body parsers refuse a request. */
-const refusalSchema = z.object({ status: z.int().min(400).max(499), type: z.string().optional() });
+const refusalSchema = z.object({ status: z.int().min(400).max(499) });
 
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   const refusal = refusalSchema.safeParse(error).data;
-  if (!refusal)
-    return new HttpError(500, 'internal', 'Something went wrong on the server. Try again.');
-  if (refusal.status === 413)
-    return new HttpError(413, 'too_large', 'The request body is too large.');
-  return refusal.type === 'entity.parse.failed'
-    ? new HttpError(400, 'invalid_json', 'The request body is not valid JSON.')
+  if (!refusal) return new HttpError(500, 'internal', 'Something went wrong. Try again.');
+  return refusal.status === 413
+    ? new HttpError(413, 'too_large', 'The request body is too large.')
     : new HttpError(400, 'invalid_request', 'The request’s address or encoding can’t be read.');
 }
 

@@ -7,17 +7,31 @@ function nestsDeeperThan(levels: number, value: unknown): boolean {
   return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
 }
 
-/** Reads JSON bodies within the limits on size and nesting. */
-export function jsonBodies({ bodyBytes, syncBodyBytes, nesting }: Limits): RequestHandler[] {
-  const small = express.json({ limit: bodyBytes });
-  const large = express.json({ limit: syncBodyBytes });
+/** Leaves a JSON body in `request.body` as text, for `decodeJson`. */
+export function receiveJson(maxBytes: number): RequestHandler {
+  return express.text({ type: 'json', limit: maxBytes });
+}
+
+export function decodeJson(text: string | undefined, { nesting }: Limits): unknown {
+  if (!text) return undefined;
+  let body: unknown;
+  try {
+    body = JSON.parse(text);
+  } catch {
+    throw new HttpError(400, 'invalid_json', 'The request body is not valid JSON.');
+  }
+  if (nestsDeeperThan(nesting, body)) {
+    throw new HttpError(400, 'too_deep', `The body nests more than ${nesting} levels deep.`);
+  }
+  return body;
+}
+
+/** Reads small JSON bodies, for every route that is mounted after it. */
+export function jsonBodies(limits: Limits): RequestHandler[] {
   return [
-    (request, response, next) =>
-      (request.path === '/sync' ? large : small)(request, response, next),
+    receiveJson(limits.bodyBytes),
     (request, _response, next) => {
-      if (nestsDeeperThan(nesting, request.body)) {
-        throw new HttpError(400, 'too_deep', `The body nests more than ${nesting} levels deep.`);
-      }
+      request.body = decodeJson(request.body, limits);
       next();
     },
   ];

@@ -4,6 +4,7 @@ import { resetReply } from '../../domain/serving/reset';
 import { syncEnvelopeSchema, type SyncReply } from '../../domain/wire/sync';
 import type { Context } from '../context';
 import { HttpError } from '../http/errors';
+import { decodeJson, receiveJson } from '../http/jsonBodies';
 import { parse } from '../http/parse';
 import { formatCursor, recogniseCursor } from './cursor';
 import { createPull, emptyPage, type Page } from './pull';
@@ -18,9 +19,10 @@ export function syncRouter(context: Context): Router {
   const { db, clock, limits, authenticate } = context;
   const pull = createPull(context);
 
-  return Router().post('/sync', async (request, response) => {
+  return Router().post('/sync', receiveJson(limits.syncBodyBytes), async (request, response) => {
     const session = await authenticate(request);
-    const { cursor: cursorText, changes } = parse(syncEnvelopeSchema, request.body);
+    const body = decodeJson(request.body, limits);
+    const { cursor: cursorText, changes } = parse(syncEnvelopeSchema, body);
     const count = KINDS.reduce((sum, kind) => sum + (changes[kind]?.length ?? 0), 0);
     if (count > limits.pushRecords) {
       throw new HttpError(413, 'too_large', `A push holds at most ${limits.pushRecords} records.`);
