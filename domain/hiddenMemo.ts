@@ -11,6 +11,11 @@ export const hiddenMemoSchema = z.object({
 });
 export type HiddenMemo = z.infer<typeof hiddenMemoSchema>;
 
+/** A cleared memo stays as a blank, for its revision. */
+export function countWritten(memos: readonly HiddenMemo[]): number {
+  return memos.filter(({ text }) => text).length;
+}
+
 /** One text from the memos of a record and of those merged into it. */
 export function readHiddenMemos(memos: readonly HiddenMemo[]): string {
   const current = memos.filter(

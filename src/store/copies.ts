@@ -1,4 +1,5 @@
 import type { Trait } from '../../domain/fields';
+import { countWritten } from '../../domain/hiddenMemo';
 import { hasUnsent, privateFields } from '../../domain/myProfile';
 import type { Storage } from '../device/storage';
 import { openAccount, type Account, type StoreServices } from './account';
@@ -33,7 +34,7 @@ export async function describeCopy({
     people: book.people().length,
     shops: book.shops().length,
     unsentChanges: unsent + Number(hasUnsent(mine)),
-    hiddenMemos: hiddenMemos.getState().memos.filter(({ text }) => text).length,
+    hiddenMemos: countWritten(hiddenMemos.getState().memos),
     privateFields: privateFields(mine),
   };
 }

@@ -3,14 +3,14 @@ import { sealMemos, unsealMemos, type UnsealProblem } from '../../domain/memoTra
 import type { Services } from '../services';
 import type { HiddenMemos } from './hiddenMemos';
 
-export type PasteProblem = UnsealProblem | 'otherAccount';
+export type PasteOutcome = { added: number } | { problem: UnsealProblem | 'otherAccount' };
 
 /** Carries hidden memos to another phone by the clipboard. Like them, it can't reach the API. */
 export interface MemoTransfer {
   /** Puts the memos on the clipboard, sealed, and gives the key. */
   copy(): Promise<string>;
   /** Takes in the sealed memos on the clipboard, and counts those that were news to this phone. */
-  paste(typedKey: string): Promise<{ added: number } | { problem: PasteProblem }>;
+  paste(typedKey: string): Promise<PasteOutcome>;
 }
 
 export function createMemoTransfer(

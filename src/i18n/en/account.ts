@@ -87,7 +87,6 @@ export const account = {
     key: 'Transfer key',
     keyHint: 'Don’t send it with the text. It is forgotten when you go back.',
     showKey: 'Show the key',
-    copyAgain: 'Copy the text again',
     pasteLead: 'Copy the text that you sent from your old phone, then type the key that it shows.',
     pasteHint: 'Memos already on this phone are kept.',
     paste: 'Paste memos',

@@ -84,7 +84,6 @@ export const account: Strings['account'] = {
     key: '引き継ぎキー',
     keyHint: '文字列と一緒に送らないでください。前の画面に戻るとキーは消えます。',
     showKey: 'キーを表示',
-    copyAgain: '文字列をもう一度コピー',
     pasteLead:
       '元の端末から送った文字列をコピーし、元の端末に表示されているキーを入力してください。',
     pasteHint: 'この端末にあるメモはそのまま残ります。',

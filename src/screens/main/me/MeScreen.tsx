@@ -21,6 +21,13 @@ export default function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElemen
       <RemindersCard />
       <Card rows title={me.myData}>
         <ExportRow />
+        <ListRow
+          chevron
+          icon="lock-closed-outline"
+          title={account.transfer.title}
+          subtitle={account.transfer.hint}
+          onPress={() => navigation.navigate('MemoTransfer')}
+        />
       </Card>
       <Card rows title={me.app}>
         <LanguageRow />

@@ -6,10 +6,12 @@ import DeleteAccountScreen from './account/DeleteAccountScreen';
 import SignInMethodsScreen from './account/SignInMethodsScreen';
 import MeScreen from './MeScreen';
 import RefusedScreen from './RefusedScreen';
+import MemoTransferScreen from './transfer/MemoTransferScreen';
 
 export interface MeParams {
   Me: undefined;
   Refused: undefined;
+  MemoTransfer: undefined;
   SignInMethods: undefined;
   AttachEmail: undefined;
   DeleteAccount: undefined;
@@ -20,6 +22,7 @@ export interface MeParams {
 export const meRoutes: Routes<MeParams> = {
   Me: { screen: MeScreen },
   Refused: { screen: RefusedScreen },
+  MemoTransfer: { screen: MemoTransferScreen, form: true },
   SignInMethods: { screen: SignInMethodsScreen },
   AttachEmail: { screen: AttachEmailScreen, form: true },
   DeleteAccount: { screen: DeleteAccountScreen, form: true },
