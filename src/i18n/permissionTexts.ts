@@ -13,7 +13,7 @@ export const permissionTexts: Record<Language, typeof en> = {
   en,
   ja: {
     NSCameraUsageDescription:
-      '飲み友達やお店のQRコードを読み取るためにカメラを使用します。画像は保存されません。',
+      '飲み友やお店のQRコードを読み取るためにカメラを使用します。画像は保存されません。',
     NSLocationWhenInUseUsageDescription:
       '近くのお店を表示するために位置情報を使用します。現在地がほかのユーザーに知られることはありません。',
     NSFaceIDUsageDescription: '秘密メモをあなただけが開けるように、Face IDを使用します。',

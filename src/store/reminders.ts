@@ -119,7 +119,7 @@ export function createReminders(
 
   function planSoon(): void {
     cancelTimer?.();
-    cancelTimer = clock.after(PLANNING_DELAY_MS, () => void planNow('forTheFirstBirthday'));
+    cancelTimer = clock.after(PLANNING_DELAY_MS, () => planNow('forTheFirstBirthday'));
   }
 
   function follow(account: Account | undefined): Cancel | undefined {

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
-import { devDependencies } from '../../package.json';
+import { packages } from '../../package-lock.json';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -46,7 +46,7 @@ describe('the release bundles', () => {
       const { sources } = readJson(`${bundle}.map`);
       const forbidden = [
         ...['dev', 'server', 'test', 'bench', 'plugins'],
-        ...Object.keys(devDependencies).map((name) => `node_modules/${name}`),
+        ...Object.keys(packages).filter((folder) => packages[folder].dev),
       ];
 
       assert.ok(sources.includes('/App.tsx'));

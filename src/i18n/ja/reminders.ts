@@ -10,7 +10,7 @@ export const reminders: Strings['reminders'] = {
   headsUpChoice: (days) => (days === 0 ? 'なし' : `${days}日前`),
   onTheDay: '誕生日の当日',
   next: (instant) => `次回：${instant}`,
-  noBirthdays: '友達の誕生日を登録すると届きます',
+  noBirthdays: '飲み友の誕生日を登録すると届きます',
   exactAlarms: '時刻どおりに通知する',
   exactAlarmsHint: '「アラームとリマインダー」を許可しないと、最大1時間遅れることがあります',
   denied: '通知がオフのため、誕生日のお知らせが届きません。',
