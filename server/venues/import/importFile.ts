@@ -49,7 +49,7 @@ export function importFile(
       onRead: (share) => onProgress?.('reading', share),
     });
     const { kind, kept, skipped, warnings, credits } = await stageListings(tx, entries);
-    if (!kind)
+    if (!kind || kept === 0)
       return { venues: 0, added: 0, updated: 0, removed: 0, skipped, warnings, overlaps: [] };
 
     onProgress?.('matching');

@@ -21,11 +21,14 @@ export interface Listing extends VenueDetails {
   osmId?: string;
 }
 
+export type Premises = Pick<Listing, 'osmId' | 'name' | 'address' | 'lat' | 'lng' | 'phone'>;
+
 export type SkipReason =
   | 'not a place to eat or drink'
   | 'no fixed premises'
   | 'unnamed'
   | 'closed'
+  | 'a note or a total'
   | 'repeats another row';
 
 /** 128 bits, in a form that PostgreSQL takes as a uuid. */
@@ -34,7 +37,7 @@ function digest(value: unknown): string {
 }
 
 /** Listings with one identity are one venue, in whichever files they are. */
-export function identityOf({ osmId, name, address, lat, lng, phone }: Listing): string {
+export function identityOf({ osmId, name, address, lat, lng, phone }: Premises): string {
   return digest(osmId ?? [name, address, lat, lng, address || lat !== undefined ? '' : phone]);
 }
 

@@ -7,7 +7,7 @@ import { compareNames, type NameForms, type NameMatch } from './names';
 const FARTHEST_MATCH = 200;
 const REACH: Record<NameMatch, number> = { identical: 80, same: 80, similar: 50 };
 const REACH_IN_DOUBT = 30;
-const REACH_IN_ONE_SOURCE = 15;
+const REACH_IN_ONE_SOURCE = 20;
 
 /** What a poorer match of names counts for, in metres, when choosing between two matches. */
 const HANDICAP: Record<NameMatch, number> = { identical: 0, same: 10, similar: 30 };
@@ -43,7 +43,8 @@ export function doubtBetween(
 
   // A source that lists one name twice means two branches, unless all else says otherwise.
   if (inOneFile || (a.osmId && b.osmId)) {
-    const together = samePlot ?? (distance !== undefined && distance <= REACH_IN_ONE_SOURCE);
+    const adjacent = distance !== undefined && distance <= REACH_IN_ONE_SOURCE;
+    const together = a.kind === 'licence' ? (samePlot ?? adjacent) : samePlot || adjacent;
     const isRepeat =
       names === 'identical' && together && (samePhone !== false || agree(a.address, b.address));
     return isRepeat && (distance ?? 0) <= REACH.identical ? (distance ?? 0) : undefined;

@@ -1,8 +1,9 @@
-import type { Listing, SkipReason } from '../listing';
+import type { Listing, Premises, SkipReason } from '../listing';
+import type { StoreSign } from '../tidy/category';
 
 /** One row or feature of a file. */
 export type Entry =
-  | { skipped: SkipReason }
+  | { skipped: SkipReason; store?: { premises: Premises; sign: StoreSign } }
   | {
       listing: Listing;
       /** Who the row says published it, as far as it does. */

@@ -48,12 +48,13 @@ function findHeader(head: string): Header {
 const isFilled = (cell: string): boolean => cell.trim() !== '';
 const widthOf = (cells: readonly string[]): number => cells.findLastIndex(isFilled) + 1;
 
-/** Nothing for an empty row, a repeated header, or a note or total below the table. */
+/** Nothing for an empty row or a repeated header. */
 function entryOf(cells: string[], header: Header, line: number): Entry | undefined {
   const { name = 0 } = header.columns;
   const filled = cells.filter(isFilled);
   const isNote = filled.length < 2 || /^(?:合計|総計|total)$/i.test(filled[0] ?? '');
-  if (isNote || cells[name] === header.cells[name]) return undefined;
+  if (filled.length === 0 || cells[name] === header.cells[name]) return undefined;
+  if (isNote) return { skipped: 'a note or a total' };
   // Either way the cells may have shifted, and a closed venue would read as open.
   if (cells.length < widthOf(header.cells) || widthOf(cells) > header.cells.length) {
     throw new BadFile(

@@ -1,7 +1,7 @@
 import type { Position } from '../../../../domain/geo';
 import { isReading } from '../../../../domain/kana';
 import { joinAddress, municipalityOf, prefectureOf, withBuilding } from '../tidy/address';
-import { classifyLicence } from '../tidy/category';
+import { classifyLicence, storeSignOf } from '../tidy/category';
 import { isMarkedClosed, tidyName, tidyReading, tidyText } from '../tidy/names';
 import { tidyPhone } from '../tidy/phone';
 import type { Entry, Publisher } from './entry';
@@ -26,10 +26,17 @@ function positionIn(cell: Cell): Position | undefined {
   ].find(isInJapan);
 }
 
+/** A city's own list often leaves the city out of its addresses. */
+function missingCity(cell: Cell): string {
+  const [address, city] = [cell('address'), cell('publisher')];
+  const hasCity = prefectureOf(address) || /[市郡]/.test(municipalityOf(address));
+  return !hasCity && /[市区町村]$/.test(city) ? city : '';
+}
+
 function addressIn(cell: Cell): string {
   const whole = cell('address');
   const town = whole
-    ? [whole]
+    ? [missingCity(cell), whole]
     : [cell('addressPrefecture'), cell('addressCity'), cell('addressTown')];
   const number = cell('addressNumber');
   const isNumbered = /\d(?!\d|丁目|条)/.test(whole);
@@ -53,8 +60,16 @@ export function licenceEntry(cells: readonly string[], columns: Columns, line: n
 
   const name = tidyName(`${cell('name')} ${cell('branch')}`);
   const address = addressIn(cell);
-  const verdict = classifyLicence({ trade: cell('trade'), style: cell('style'), name, address });
-  if ('skipped' in verdict) return verdict;
+  const position = positionIn(cell);
+  const business = { trade: cell('trade'), style: cell('style'), name, address };
+  const verdict = classifyLicence(business);
+  if ('skipped' in verdict) {
+    const sign = storeSignOf(business);
+    return {
+      ...verdict,
+      store: sign && { sign, premises: { name, address, phone: '', ...position } },
+    };
+  }
   if (
     /[1-9]/.test(cell('closedOn')) ||
     /廃業|廃止|閉店|失効|取消/.test(cell('status')) ||
@@ -64,7 +79,6 @@ export function licenceEntry(cells: readonly string[], columns: Columns, line: n
   }
   if (!name) return { skipped: 'unnamed' };
 
-  const position = positionIn(cell);
   const isMisplaced = !position && (cell('lat') || cell('lng'));
   return {
     publisher: publisherIn(cell, address),

@@ -4,7 +4,7 @@ import type { Position } from '../../../../domain/geo';
 import { fold, isReading } from '../../../../domain/kana';
 import { joinAddress, tidyAddress, withBuilding } from '../tidy/address';
 import { classifyOsm } from '../tidy/category';
-import { isMarkedClosed, tidyName, tidyReading } from '../tidy/names';
+import { isMarkedClosed, tidyName, tidyReading, tidyText } from '../tidy/names';
 import { tidyPhone } from '../tidy/phone';
 import { BadFile, type Entry } from './entry';
 
@@ -111,7 +111,7 @@ function centreOf(outline: readonly Point[]): Position | undefined {
 
 function addressOf(tag: Tag): string {
   const part = (key: string): string => {
-    const value = tag(`addr:${key}`);
+    const [value = ''] = tag(`addr:${key}`).split(';');
     return value && tidyAddress(value);
   };
   const [quarter, neighbourhood, block] = [
@@ -129,7 +129,9 @@ function addressOf(tag: Tag): string {
   const floor = part('floor')
     .replace(/^-(?=\d)/, 'B')
     .replace(/^B?[\d-]+$/, '$&F');
-  return withBuilding(part('full') || joinAddress(parts), part('housename'), floor);
+  const address = part('full') || joinAddress(parts);
+  const isBareNumber = /^[\d -]+F?$/.test(address);
+  return isBareNumber ? '' : withBuilding(address, part('housename'), floor);
 }
 
 function entryOf({ osmId, tags, outline }: OsmObject): Entry {
@@ -153,7 +155,7 @@ function entryOf({ osmId, tags, outline }: OsmObject): Entry {
           .sort(),
         tidyName,
       );
-  const category = classifyOsm(tag('amenity'), tag('cuisine'), name);
+  const category = classifyOsm(tidyText(tag('amenity')), tag('cuisine'), name);
   if (!category) {
     const wasOne = PAST_LIVES.some((life) => classifyOsm(tag(`${life}:amenity`), '', ''));
     return { skipped: wasOne ? 'closed' : 'not a place to eat or drink' };

@@ -20,7 +20,6 @@ export interface Warning {
 }
 
 export interface Staged {
-  /** Unknown if no row was kept. */
   kind?: SourceKind;
   kept: number;
   skipped: Tally<SkipReason>;
@@ -60,12 +59,23 @@ function count(staged: Staged, entry: Entry): void {
   else staged.warnings.push({ text, rows: 1, firstLine: line });
 }
 
+/** Whoever is licensed to sell both meat and fish is a supermarket, unless it is also a bar. */
+async function dropStoreCounters(tx: Queries): Promise<number> {
+  await tx.execute(sql`analyze incoming, stores`);
+  const { rowCount } = await tx.execute(sql`
+    delete from incoming where category in ('restaurant', 'cafe') and identity in (
+      select identity from stores group by identity
+      having bool_or(sign = 'store') or count(distinct sign) > 1)`);
+  return rowCount ?? 0;
+}
+
 /** Copies a file's listings into the temporary table `incoming`. */
 export async function stageListings(tx: Queries, file: AsyncIterable<Entry[]>): Promise<Staged> {
   await tx.execute(sql`
     create temp table incoming on commit drop as
     select fingerprint, identity, lat, lng, area, category, plot, phone, listing
-    from venue_listings with no data`);
+    from venue_listings with no data;
+    create temp table stores (identity uuid, sign text) on commit drop`);
 
   const staged: Staged = {
     kept: 0,
@@ -74,14 +84,24 @@ export async function stageListings(tx: Queries, file: AsyncIterable<Entry[]>): 
     credits: new CreditFinder(),
   };
   const rows: object[] = [];
+  const stores: object[] = [];
+  async function flush(): Promise<void> {
+    await insertRows(tx, 'incoming', rows.splice(0));
+    await insertRows(tx, 'stores', stores.splice(0));
+  }
   for await (const entries of file) {
     for (const entry of entries) {
       count(staged, entry);
       if ('listing' in entry) rows.push(rowOf(entry.listing));
+      else if (entry.store)
+        stores.push({ identity: identityOf(entry.store.premises), sign: entry.store.sign });
     }
-    if (rows.length >= BATCH_SIZE) await insertRows(tx, 'incoming', rows.splice(0));
+    if (rows.length + stores.length >= BATCH_SIZE) await flush();
   }
-  await insertRows(tx, 'incoming', rows);
-  await tx.execute(sql`analyze incoming`);
+  await flush();
+
+  const counters = await dropStoreCounters(tx);
+  staged.kept -= counters;
+  staged.skipped.add('not a place to eat or drink', counters);
   return staged;
 }

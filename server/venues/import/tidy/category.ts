@@ -16,15 +16,15 @@ const SOBER_BAR = new RegExp(
 );
 // バー, バル and パブ count only as words, which ハンバーガー, クローバー and カーニバル are not.
 const BAR =
-  anyOf(`(?<![a-z])(?:bar|pub|snack|taproom)(?![a-z]) スナック すなっく キャバレー キャバクラ
-  (?<![ァ-ヶー])(?:バー|バル|パブ)(?![ァ-ヶー]) ビ[アヤ](?:ホール|ガーデン) ナイトクラブ
+  anyOf(`(?<![a-z])(?:bar|pub|snack|taproom)(?![a-z]) スナック(?!プラザ|コーナー) すなっく キャバレー キャバクラ
+  (?<![ァ-ヶー])(?:バー|バル|パブ)(?![ァ-ヶー]) ンバル(?![ァ-ヶー]) ビ[アヤ](?:ホール|ガーデン) ナイトクラブ
   (?:ワイン|ショット|ダイニング|カフェ|ビア|ビール|カクテル|スポーツ|ダーツ|カラオケ|ガールズ)(?:バー|バル|パブ)(?![ァ-ヶー])
   (?:レストラン|スタンド|スタンディング|ジャズ|ミュージック|シーシャ|ウイスキー|スペイン|イタリアン|アイリッシュ)(?:バー|バル|パブ)(?![ァ-ヶー])`);
 /** Words that mean a bar as a kind of business, though not always in a name. */
 const BAR_TRADE =
   anyOf(`(?<!レ|フレー|メン|サー)バー(?![ァ-ヶー]) (?:バル|パブ)(?![ァ-ヶー]) [飲呑]み?屋
   (?<![ァ-ヶー])(?:ラウンジ|クラブ) 社交飲食 クラフトビール`);
-const NIGHT_SPOT = /^(?:club|lounge)\b|^(?:クラブ|ラウンジ)(?![ァ-ヶー])/i;
+const NIGHT_SPOT = /^(?:club|lounge)\b|^(?:クラブ(?!ハ)|ラウンジ|メンバーズ)/i;
 const CAFE = anyOf('喫茶 カフェ caf[eé] caff[eè] coffee 珈琲 コーヒー 茶房 甘味');
 const GRILL = anyOf('焼き?肉 ホルモン');
 const DINING = anyOf('飲食 レストラン 食堂 料理 そば うどん [すず]し 寿司 ラーメン');
@@ -94,6 +94,15 @@ export interface LicensedBusiness {
   address: string;
 }
 
+/** A store's deli counter holds a restaurant's licence. Its other licences give it away. */
+export type StoreSign = 'store' | 'meat' | 'fish';
+
+export function storeSignOf({ trade, style }: LicensedBusiness): StoreSign | undefined {
+  if (/コンビニ|スーパー/.test(trade + style)) return 'store';
+  if (trade.includes('食肉販売')) return 'meat';
+  return trade.includes('魚介類販売') ? 'fish' : undefined;
+}
+
 export function classifyLicence({
   trade,
   style,
@@ -118,7 +127,7 @@ export function classifyLicence({
 
   const isCafe = CAFE.test(business) || CAFE.test(name);
   const onlySells = COUNTER_SALES.test(business) && !isCafe && !SEATED.test(style);
-  if (onlySells || (!byName && !isCafe && NOT_A_VENUE_NAME.test(name))) {
+  if (onlySells || (!byName && !CAFE.test(name) && NOT_A_VENUE_NAME.test(name))) {
     return { skipped: 'not a place to eat or drink' };
   }
   return { category: byName ?? (isCafe ? 'cafe' : 'restaurant') };

@@ -15,7 +15,9 @@ const COMPANY_FORM =
 /** One line in the usual widths: ｃａｆｅ becomes cafe, and ﾊﾞｰ becomes バー. */
 export function tidyText(text: string): string {
   if (!text) return '';
-  const line = cleanText(text.normalize('NFKC').replace(INVISIBLE, '').replace(SPACES, ' '));
+  // NFKC alone would turn ハ゛ー into ハ, a space and a stray mark.
+  const voiced = text.replaceAll('゛', '\u3099').replaceAll('゜', '\u309a');
+  const line = cleanText(voiced.normalize('NFKC').replace(INVISIBLE, '').replace(SPACES, ' '));
   return WITHHELD.test(line) ? '' : line;
 }
 

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
-const BETWEEN_NUMBERS = /[;,、/\n]|(?<=\d{4}) +(?=[0+(][\d()-]{9})/;
+const BETWEEN_NUMBERS = /[;,、/\n]|内線|(?<=\d{4}) +(?=[0+(][\d()-]{9})/;
 
 /** The first number in the text as dialled in Japan, or nothing if none can be dialled. */
 export function tidyPhone(text: string): string {
