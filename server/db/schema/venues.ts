@@ -1,3 +1,4 @@
+import { isNull } from 'drizzle-orm';
 import {
   doublePrecision,
   index,
@@ -32,6 +33,7 @@ export const venues = pgTable(
   (table) => [
     index('venues_map_point').using('gist', table.mapPoint),
     index('venues_bigrams').using('gin', table.bigrams),
+    index('venues_without_position').on(table.placeId).where(isNull(table.lat)),
   ],
 );
 

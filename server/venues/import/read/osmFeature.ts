@@ -1,26 +1,8 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../../../domain/fields';
 import type { Position } from '../../../../domain/geo';
-import { fold, isReading } from '../../../../domain/kana';
-import { joinAddress, tidyAddress, withBuilding } from '../tidy/address';
-import { classifyOsm } from '../tidy/category';
-import { isMarkedClosed, tidyName, tidyReading, tidyText } from '../tidy/names';
-import { tidyPhone } from '../tidy/phone';
 import { BadFile, type Entry } from './entry';
-
-const NAME_TAGS = [
-  'name',
-  'name:ja',
-  'name:en',
-  'official_name',
-  'alt_name',
-  'name:ja-Latn',
-  'name:ja_rm',
-];
-const READING_TAGS = ['name:ja-Hira', 'name:ja_kana', 'name:ja-Kana', 'name:ja-Hrkt'];
-const PHONE_TAGS = ['phone', 'contact:phone', 'mobile', 'contact:mobile'];
-const AREA_PARTS = ['province', 'state', 'county', 'city', 'district', 'suburb'];
-const PAST_LIVES = ['disused', 'abandoned', 'was', 'closed', 'demolished', 'removed'];
+import { entryFromTags } from './osmTags';
 
 const tagsSchema = z.record(z.string(), z.unknown()).nullish();
 const idSchema = z.union([z.string(), z.number()]).nullish();
@@ -63,7 +45,6 @@ interface OsmObject {
   tags: Record<string, unknown>;
   outline: Point[];
 }
-type Tag = (key: string) => string;
 
 /** Exporters write `node/1`, `n1`, or the type and the number apart. */
 function osmIdOf(text: string): string | undefined {
@@ -109,83 +90,19 @@ function centreOf(outline: readonly Point[]): Position | undefined {
   return { lat: middle('lat'), lng: middle('lon') };
 }
 
-function addressOf(tag: Tag): string {
-  const part = (key: string): string => {
-    const [value = ''] = tag(`addr:${key}`).split(';');
-    return value && tidyAddress(value);
-  };
-  const [quarter, neighbourhood, block] = [
-    part('quarter'),
-    part('neighbourhood'),
-    part('block_number'),
-  ];
-  const isChome = /^\d{1,2}$/.test(neighbourhood) && block !== '';
-  // Japanese addresses go by town and block; the street serves only where no town is given.
-  const town =
-    quarter || neighbourhood
-      ? [quarter, neighbourhood + (isChome ? '丁目' : '')]
-      : [part('street') || part('place')];
-  const parts = [...AREA_PARTS.map(part), joinAddress(town), block, part('housenumber')];
-  const floor = part('floor')
-    .replace(/^-(?=\d)/, 'B')
-    .replace(/^B?[\d-]+$/, '$&F');
-  const address = part('full') || joinAddress(parts);
-  const isBareNumber = /^[\d -]+F?$/.test(address);
-  return isBareNumber ? '' : withBuilding(address, part('housename'), floor);
-}
-
-function entryOf({ osmId, tags, outline }: OsmObject): Entry {
-  const tag: Tag = (key) => {
-    const value = tags[key];
-    return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
-  };
-  const valuesOf = (keys: string[], tidy: (text: string) => string): string[] =>
-    keys
-      .flatMap((key) => tag(key).split(';'))
-      .filter(Boolean)
-      .map(tidy)
-      .filter(Boolean);
-
-  const names = valuesOf(NAME_TAGS, tidyName);
-  const [name = ''] = names.length
-    ? names
-    : valuesOf(
-        Object.keys(tags)
-          .filter((key) => /^name:[a-z]{2,3}(?![a-z])/.test(key))
-          .sort(),
-        tidyName,
-      );
-  const category = classifyOsm(tidyText(tag('amenity')), tag('cuisine'), name);
-  if (!category) {
-    const wasOne = PAST_LIVES.some((life) => classifyOsm(tag(`${life}:amenity`), '', ''));
-    return { skipped: wasOne ? 'closed' : 'not a place to eat or drink' };
+function textTags(properties: Record<string, unknown>): Map<string, string> {
+  const tags = new Map<string, string>();
+  for (const key of Object.keys(properties)) {
+    const value = properties[key];
+    if (typeof value === 'string' || typeof value === 'number') tags.set(key, String(value));
   }
-  const isShut =
-    PAST_LIVES.some((life) => tag(life) === 'yes') || /^(?:closed|off)$/.test(tag('opening_hours'));
-  if (isShut || isMarkedClosed(name)) return { skipped: 'closed' };
-  if (!name) return { skipped: 'unnamed' };
-
-  const branch = tidyName(tag('branch'));
-  const [reading = isReading(name) ? name : ''] = valuesOf(READING_TAGS, tidyReading);
-  return {
-    publisher: 'osm',
-    listing: {
-      kind: 'osm',
-      osmId,
-      name: branch && !fold(name).includes(fold(branch)) ? tidyName(`${name} ${branch}`) : name,
-      aliases: [...new Set(names)].slice(branch ? 0 : 1),
-      reading,
-      address: addressOf(tag),
-      phone: valuesOf(PHONE_TAGS, tidyPhone)[0] ?? '',
-      ...centreOf(outline),
-      category,
-    },
-  };
+  return tags;
 }
 
 export function osmEntry(value: unknown, line: number): Entry {
   try {
-    return entryOf(parseObject(value));
+    const { osmId, tags, outline } = parseObject(value);
+    return entryFromTags(textTags(tags), osmId, centreOf(outline));
   } catch (error) {
     if (!(error instanceof z.ZodError)) throw error;
     const causes = error.issues.map(({ path, message }) => [...path.slice(-1), message].join(': '));

@@ -1,0 +1,1 @@
+CREATE INDEX "venues_without_position" ON "venues" USING btree ("place_id") WHERE "venues"."lat" is null;
