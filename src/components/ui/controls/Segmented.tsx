@@ -35,10 +35,11 @@ export default function Segmented<T>({ label, options, value, onChange }: Props<
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.xs },
   segment: {
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    flexGrow: 1,
+    paddingHorizontal: space.md,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: corners.small,
