@@ -15,6 +15,9 @@ export interface UpcomingBirthday<T> {
   turns: number | undefined;
 }
 
+/** A birthday this many days off, or fewer, is pointed out. */
+export const NEAR_DAYS = 14;
+
 const yearOf = (day: string): number => Number(day.slice(0, 4));
 const slotOf = (month: number, day: number): number => month * 100 + day;
 

@@ -50,7 +50,9 @@ export function deletionEdit(
   return { kind, id, patch };
 }
 
-export function restoreEdits(book: Book, kind: MergeKind, id: string): Edit[] {
+export function restoreEdits(book: Book, kind: Kind, id: string): Edit[] {
+  if (kind === 'staff' || kind === 'encounters')
+    return [{ kind, id, patch: { deletedAt: undefined } }];
   const { records, encountersOf, staffOf } = book.tables;
   const table = tableOf(book, kind);
   const record = table.get(id);

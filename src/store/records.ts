@@ -38,7 +38,7 @@ export interface Records {
   /** Logs an encounter, unless there is one at that shop on that night. */
   meet(friendId: string, meeting: Meeting): Promise<void>;
   remove(kind: Kind, id: string, options?: { dropEncounters: boolean }): Promise<void>;
-  restore(kind: MergeKind, id: string): Promise<void>;
+  restore(kind: Kind, id: string): Promise<void>;
   mergeFriends(choice: MergeChoice<FriendInput>): Promise<void>;
   mergeShops(choice: MergeChoice<ShopInput>): Promise<void>;
   /** "Not the same", or with `false` its Undo. */

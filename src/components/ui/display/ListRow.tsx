@@ -36,6 +36,8 @@ export interface ListRowProps extends Pick<
   control?: ReactNode;
   disabled?: boolean;
   onPress?: PressHandler;
+  /** Further lines, beneath the others. */
+  children?: ReactNode;
 }
 
 export default function ListRow({
@@ -54,6 +56,7 @@ export default function ListRow({
   chevron,
   control,
   onPress,
+  children,
   ...target
 }: ListRowProps): ReactElement {
   // Large text needs the room that the avatar or icon would take.
@@ -81,6 +84,7 @@ export default function ListRow({
             {detail}
           </Text>
         ) : null}
+        {children}
       </View>
       {numeral || note ? (
         <View style={styles.end}>

@@ -6,10 +6,12 @@ import Text from '../text/Text';
 interface Props {
   label: string;
   value: string;
+  /** Small, beneath the figure. */
+  note?: string;
   tone?: Tone;
 }
 
-export default function StatBox({ label, value, tone }: Props): ReactElement {
+export default function StatBox({ label, value, note, tone }: Props): ReactElement {
   return (
     <View accessible style={styles.box}>
       <Text preset="label" tone="secondary" centered>
@@ -18,6 +20,11 @@ export default function StatBox({ label, value, tone }: Props): ReactElement {
       <Text preset="figure" tone={tone} centered>
         {value}
       </Text>
+      {note ? (
+        <Text preset="caption" tone="faint" centered>
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }
