@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, count, eq, gt, lt, sql } from 'drizzle-orm';
 import { byKind, type Kind } from '../../domain/records';
 import type { Services } from '../context';
 import { records } from '../db/schema/records';
@@ -38,27 +38,24 @@ export function createPull({ db, limits }: Services): Pull {
     .as('next');
   // In the same statement, so that the cursor names the very state that the page was read from.
   const newest = db.select({ version: users.recordVersion }).from(users).where(eq(users.id, owner));
-  const listsOfPage = db
+  const readPage = db
     .select({
-      kind: next.kind,
-      json: sql<string>`string_agg(${next.body}, ',')`,
+      json: byKind(
+        (kind) =>
+          sql<string | null>`string_agg(${next.body}, ',') filter (where ${eq(next.kind, kind)})`,
+      ),
       position: sql`max(${next.version})`.mapWith(Number),
       newest: sql`${newest}`.mapWith(Number),
     })
     .from(next)
     .where(lt(next.bytesBefore, limits.pullBytes))
-    .groupBy(next.kind)
+    .having(gt(count(), 0))
     .prepare('pull');
 
   return async (ownerId, after) => {
-    const page = emptyPage(after);
-    for (const list of await listsOfPage.execute({ ownerId, position: after.position })) {
-      page.lists[list.kind].push(list.json);
-      page.cursor = {
-        newest: list.newest,
-        position: Math.max(page.cursor.position, list.position),
-      };
-    }
-    return page;
+    const [page] = await readPage.execute({ ownerId, position: after.position });
+    if (!page) return emptyPage(after);
+    const { json, ...cursor } = page;
+    return { cursor, lists: byKind((kind) => (json[kind] ? [json[kind]] : [])) };
   };
 }
