@@ -10,7 +10,7 @@ import { listen } from '../../server/http/listen';
 import { RATE_NAMES, type Limits } from '../../server/limits/limits';
 import { smtpMailer } from '../../server/mail/mailer';
 import { connectOverHttp, type Api, type Connect } from '../../src/api';
-import { createTestDatabase } from './database';
+import { createTestDatabase, type TestDatabase } from './database';
 
 /** For `limits`, where a test or a benchmark works faster than any person. */
 export const NO_RATE_LIMITS: Partial<Limits> = Object.fromEntries(
@@ -93,9 +93,12 @@ export async function signInWithoutMail(
 }
 
 /** The real server on a free loopback port, with a database and an SMTP inbox of its own. */
-export async function startTestServer(options: Partial<Omit<AppOptions, 'db' | 'clock'>> = {}) {
+export async function startTestServer(
+  options: Partial<Omit<AppOptions, 'db' | 'clock'>> = {},
+  prepared?: TestDatabase,
+) {
   const [database, inbox, http] = await Promise.all([
-    createTestDatabase(),
+    prepared ?? createTestDatabase(),
     startInbox(),
     listen('127.0.0.1', 0),
   ]);
