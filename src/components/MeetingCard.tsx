@@ -12,12 +12,14 @@ import { Card, DatePickerSheet, SwitchRow, TextButton } from './ui';
 
 interface Props {
   value: Meeting | null | undefined;
+  /** The night that it is for, if not tonight. */
+  night?: string;
   /** `null` when it is turned off. */
   onChange(meeting: Meeting | null): void;
 }
 
 /** The encounter that someone new is saved with. It can be moved, or turned off. */
-export default function MeetingCard({ value, onChange }: Props): ReactElement {
+export default function MeetingCard({ value, night: given, onChange }: Props): ReactElement {
   const { dates, fields, forms } = useStrings();
   const words = forms.meeting;
   const { clock } = useServices();
@@ -25,7 +27,7 @@ export default function MeetingCard({ value, onChange }: Props): ReactElement {
   const { night, meeting: tonights } = useTonight();
   const [turnedOff, setTurnedOff] = useState<Meeting>();
   const [choosing, setChoosing] = useState<'shop' | 'date'>();
-  const meeting = value ?? turnedOff ?? tonights;
+  const meeting = value ?? turnedOff ?? ((given ?? night) === night ? tonights : undefined);
 
   function describe({ shopId, date }: Meeting): string {
     const shop = book.shop(shopId)?.name ?? forms.unknownShop;
@@ -64,7 +66,7 @@ export default function MeetingCard({ value, onChange }: Props): ReactElement {
       {choosing === 'shop' && (
         <ShopPicker
           value={meeting?.shopId}
-          onChange={(shopId) => onChange({ shopId, date: meeting?.date ?? night })}
+          onChange={(shopId) => onChange({ shopId, date: meeting?.date ?? given ?? night })}
           onClose={() => setChoosing(undefined)}
         />
       )}

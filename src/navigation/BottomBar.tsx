@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { TabBar } from '../components/ui';
+import { useAccount } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
 import { useAddedYou } from '../hooks/useAddedYou';
 import { showsTabBar } from './routes';
@@ -10,6 +12,10 @@ import { TABS } from './tabs';
 export default function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
   const strings = useStrings();
   const addedYou = useAddedYou();
+  const answeredCodes = useStore(
+    useAccount().keptCodes,
+    ({ codes }) => codes.filter(({ status }) => status !== 'waiting').length,
+  );
   const current = state.routes[state.index];
   if (!showsTabBar(current && getFocusedRouteNameFromRoute(current))) return null;
 
@@ -20,7 +26,7 @@ export default function BottomBar({ state, navigation }: BottomTabBarProps): Rea
         icon,
         selectedIcon,
         selected: index === state.index,
-        badge: name === 'exchange' ? addedYou.length : undefined,
+        badge: name === 'exchange' ? addedYou.length + answeredCodes : undefined,
         onPress() {
           // On the open tab, its stack answers this by going back to its first screen.
           navigation.emit({

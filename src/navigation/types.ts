@@ -6,10 +6,17 @@ import type {
 import type { ComponentType } from 'react';
 import type { ExchangeParams } from '../screens/main/exchange/routes';
 import type { MeParams } from '../screens/main/me/routes';
+import type { MergeParams } from '../screens/main/merge/routes';
 import type { PeopleParams } from '../screens/main/people/routes';
+import type { ProfileParams } from '../screens/main/profile/routes';
 import type { ShopsParams } from '../screens/main/shops/routes';
 
-type AllParams = PeopleParams & ShopsParams & ExchangeParams & MeParams;
+type AllParams = PeopleParams &
+  ShopsParams &
+  ExchangeParams &
+  MeParams &
+  ProfileParams &
+  MergeParams;
 
 /** Every tab's stack can show every screen, so following a link never changes the tab. */
 export type StackParams = Pick<AllParams, keyof AllParams>;

@@ -61,6 +61,7 @@ export { useMenu, type MenuItem } from './overlays/useMenu';
 export { useFailureToast, useToast } from './overlays/useToast';
 
 export { usePress } from './controls/usePress';
+export { useAnnouncement } from './text/useAnnouncement';
 export { TabBarShown } from './layout/TabBarShown';
 export type { Action } from './controls/action';
 export type { TabItem } from './controls/TabBar';

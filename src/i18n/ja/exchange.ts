@@ -1,3 +1,139 @@
+import { SHARE_ID_LENGTH } from '../../../domain/shareCode';
 import type { Strings } from '../en';
 
-export const exchange: Strings['exchange'] = {};
+const ENDS_FOR_BOTH =
+  'お互いの連携が終了します。すでに届いた内容は相手に残りますが、あなたから追加し直さない限り、相手はあなたのIDを使えなくなります。';
+const whom = (name?: string): string => (name ? `「${name}」` : 'この人');
+
+export const exchange: Strings['exchange'] = {
+  eyebrow: 'プロフィールやお店を教え合う',
+  tiles: {
+    myQr: { title: 'マイQR', subtitle: '相手に見せる' },
+    scan: { title: 'QR読み取り', subtitle: '人もお店も' },
+    myId: { title: 'マイID', subtitle: 'コピーして送る' },
+    enterId: { title: 'IDを入力', subtitle: `英数字${SHARE_ID_LENGTH}文字` },
+  },
+  nickname: {
+    title: 'ニックネームを決めましょう',
+    message: '交換した相手には、この名前で表示されます。',
+  },
+  id: 'ID',
+  copyId: 'IDをコピー',
+  idCopied: 'IDをコピーしました',
+  noIdYet: { title: 'IDをまだ取得できていません', message: '同期が終わると表示されます。' },
+  myQr: { title: 'マイQR', hint: '相手に読み取ってもらいましょう', label: 'マイQRコード' },
+  myId: {
+    title: 'マイID',
+    hint: '口頭で伝えるか、コピーして送れます',
+    change: 'IDを変更',
+    changeHint: '知られたくない人に伝わったときに',
+    question: 'IDを変更しますか？',
+    consequence:
+      '今のIDとQRコードはすぐに使えなくなります。交換済みの相手との連携はそのまま続きます。',
+    changed: '新しいIDに変更しました',
+  },
+  scan: {
+    hint: 'QRコードを枠に合わせてください',
+    torch: 'ライト',
+    torchOn: 'ライトをつける',
+    torchOff: 'ライトを消す',
+    notOurs: 'このアプリのコードではありません',
+    asking: 'カメラを準備しています…',
+    denied: 'カメラへのアクセスが許可されていません。IDを入力して交換することもできます。',
+    broken: 'カメラを起動できませんでした。IDを入力して交換することもできます。',
+  },
+  enterId: {
+    subtitle: '飲み友のIDも、お店のIDも使えます',
+    hint: 'IDは相手のQRコードの下にあります。小文字やハイフン入りでも大丈夫です。',
+    invalid: `IDは英数字${SHARE_ID_LENGTH}文字です（例：K7QM 3XWD）。`,
+    paste: '貼り付け',
+    find: '検索',
+  },
+  preview: {
+    title: '内容の確認',
+    looking: '検索しています…',
+    nothing: {
+      title: 'コードが見つかりません',
+      message: '入力ミスか、変更・期限切れの可能性があります。もう一度見せてもらいましょう。',
+    },
+    ownProfile: {
+      title: 'これはあなたのコードです',
+      message: '相手に見せて、追加してもらいましょう。',
+    },
+    ownShop: {
+      title: 'あなたが共有したお店です',
+      message: '相手に見せて、追加してもらいましょう。',
+    },
+    offline: { title: '通信できません', message: 'コードの確認には通信が必要です。' },
+    kept: 'コードは保存しました。あとで「交換」タブから追加できます。',
+    alreadyAdded: (name) => `「${name}」はすでに追加済みです。`,
+    addedBefore: (name) =>
+      `以前に交換した相手です。登録済みの「${name}」と統合すると、もう一度連携します。`,
+    open: (name) => `「${name}」を開く`,
+    metAgain: 'また会った',
+    askNickname: '相手のニックネームは非公開です。呼び名を入力してください。',
+    theySee: '相手に伝わるあなたの情報',
+    theySeeNow: '相手に見えているあなたの情報',
+    maybeKnown: { friends: 'もしかして、この人？', shops: 'もしかして、このお店？' },
+    mergeInto: '登録済みと統合',
+    mergeIntoNamed: (name) => `登録済みと統合：${name}`,
+    mergeHint: '別の名前で登録しているときに',
+    others: 'ほかを探す',
+    linkQuestion: (name) => `「${name}」に統合しますか？`,
+    linkConsequence:
+      'これからは相手のプロフィールが表示されます。メモや会った記録、自分で入力した内容は消えずに残ります。',
+    added: (name) => `「${name}」を追加しました`,
+    addedAt: (name, shop) => `${shop}で会った「${name}」を追加しました`,
+    sharedShop: '教えてもらったお店',
+    position: { title: '位置情報', subtitle: '近くにいると候補に表示されます' },
+  },
+  addedYou: {
+    title: 'あなたを追加した人',
+    nameless: 'ニックネーム非公開',
+    arrived: 'あなたを追加しました',
+    when: { tonight: '今夜', lastNight: '昨夜' },
+    at: (night, time) => `${night} ${time}`,
+    mayBe: (name) => `登録済みの「${name}」かも？`,
+    add: (name) => `${name}を追加`,
+    removeNamed: (name) => `${name}との交換を解除`,
+    more: (count) => `もっと見る（あと${count.toLocaleString('ja')}人）`,
+    ended: {
+      title: 'この交換は解除されています',
+      message: 'QRコードを読み取ると、もう一度交換できます。',
+    },
+  },
+  remove: {
+    title: '解除',
+    question: (name) => `${whom(name)}との交換を解除しますか？`,
+    consequence: ENDS_FOR_BOTH,
+    done: '交換を解除しました',
+  },
+  unlink: {
+    title: '連携を解除',
+    question: (name) => `${whom(name)}との連携を解除しますか？`,
+    consequence: `${ENDS_FOR_BOTH}あなたの記録はそのまま残ります。`,
+    done: '連携を解除しました',
+  },
+  kept: {
+    title: '保存したコード',
+    status: {
+      waiting: '通信できるのを待っています',
+      ready: '追加できます',
+      notFound: 'コードが見つかりません',
+    },
+    discard: (name) => `${name}を破棄`,
+    question: 'このコードを破棄しますか？',
+    consequence: '追加するには、もう一度コードを教えてもらう必要があります。',
+  },
+  shareShop: {
+    title: 'お店を共有',
+    hint: '相手に読み取ってもらいましょう',
+    label: (name) => `${name}のQRコード`,
+    making: 'コードを発行しています…',
+    offline: '共有には通信が必要です',
+    expires: (day) => `${day}まで有効`,
+    contents: '相手に伝わる内容',
+    promise: 'メモ、スタッフ、ここで会った人は共有されません。',
+    gone: 'このお店は削除されました',
+  },
+};

@@ -1,3 +1,88 @@
+import { LIMITS } from '../../../domain/fields';
+import { RESTORE_DAYS } from '../../../domain/purge';
 import type { Strings } from '../en';
 
-export const merge: Strings['merge'] = {};
+const figure = (count: number): string => count.toLocaleString('ja');
+
+export const merge: Strings['merge'] = {
+  title: '統合',
+  kinds: { friends: '飲み友', shops: 'お店' },
+  encounters: (count) => `会った記録${figure(count)}件`,
+  staff: (count) => `スタッフ${count}人`,
+  target: {
+    question: (name) => `「${name}」の統合先を選んでください`,
+    search: { friends: '飲み友を検索', shops: 'お店を検索' },
+    likely: '同じかもしれません',
+    others: { friends: 'ほかの飲み友', shops: 'ほかのお店' },
+    noMatch: { title: '見つかりません', message: '文字を減らすか、別の表記でお試しください。' },
+    alone: {
+      title: '統合できる相手がありません',
+      message: '同じ人やお店を2回登録してしまったときに、1つにまとめられます。',
+    },
+  },
+  choose: '残す内容を選んでください',
+  noConflicts: '食い違う項目はありません',
+  stays: '残す',
+  mergedIn: 'まとめる',
+  swap: '残すほうを入れ替える',
+  noted: '自分で入力した内容',
+  combined: 'まとめた結果',
+  linkKept: '連携は継続',
+  noHiddenMemo: 'どちらにも秘密メモはありません。',
+  trim: {
+    chips: (over) => `合わせると${LIMITS.chips}個を超えます。あと${over}個減らしてください。`,
+    text: (over) => `合わせると上限を超えます。あと${figure(over)}文字減らしてください。`,
+    locked: '合わせると上限を超えます。開いて短くしてください。',
+    first: (fields) => `上限を超えています：${fields}`,
+  },
+  restorable: (name) => `「${name}」は${RESTORE_DAYS}日間、「最近削除した項目」から復元できます。`,
+  confirm: (name) => `「${name}」に統合`,
+  merged: (name) => `「${name}」に統合しました`,
+  twoLinks: {
+    title: 'この2人は統合できません',
+    message:
+      'それぞれ別のユーザーと連携しているためです。同じ人の場合は、先にどちらかの連携を解除してください。',
+  },
+  gone: {
+    title: '統合できません',
+    message: 'どちらかがすでに削除または統合されています。',
+  },
+  duplicates: {
+    title: '重複の候補',
+    subtitle: '自動で統合されることはありません',
+    count: (count) => (count ? `${figure(count)}組あります` : 'ありません'),
+    likeness: {
+      link: '連携先が同じ',
+      name: '名前が同じ',
+      phone: '電話番号が同じ',
+      place: '場所が同じ',
+      position: '場所が同じ',
+    },
+    merge: '統合する',
+    distinct: '別々にする',
+    about: (action, a, b) => `${action}：${a}と${b}`,
+    keptApart: '別々のままにしました',
+    empty: {
+      title: '重複は見つかりませんでした',
+      message: '同じと思われる飲み友やお店があると、ここに表示されます。',
+    },
+  },
+  deleted: {
+    title: '最近削除した項目',
+    subtitle: `${RESTORE_DAYS}日間は復元できます`,
+    count: (count) => (count ? `${figure(count)}件を復元できます` : 'ありません'),
+    on: (when) => `${when}に削除`,
+    mergedInto: (name) => `「${name}」に統合済み`,
+    daysLeft: (days) => `あと${days}日`,
+    restore: (name) => `${name}を復元`,
+    question: (name) => `「${name}」を復元しますか？`,
+    unmerge: (target) =>
+      `会った記録や秘密メモと一緒に、統合前の状態で戻ります。「${target}」に取り込んだ内容は残りますので、必要に応じて編集してください。`,
+    restored: (name) => `「${name}」を復元しました`,
+    open: '開く',
+    empty: {
+      title: '復元できる項目はありません',
+      message: `削除・統合した飲み友やお店は、${RESTORE_DAYS}日間ここに残ります。`,
+    },
+  },
+};

@@ -3,6 +3,10 @@ import { Card, ListRow, Screen } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import type { ScreenProps } from '../../../navigation/types';
+import TidyUpCard from '../merge/TidyUpCard';
+import PublicProfileCard from '../profile/PublicProfileCard';
+import UnsentProfileBanner from '../profile/UnsentProfileBanner';
+import WhatOthersSeeRow from '../profile/WhatOthersSeeRow';
 import ExportRow from './account/ExportRow';
 import SignOutRow from './account/SignOutRow';
 import LanguageRow from './LanguageRow';
@@ -17,8 +21,13 @@ export default function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElemen
   return (
     <Screen header={<MeHeader />} onRefresh={sync.now}>
       <RemindersBanner />
+      <UnsentProfileBanner />
+      <PublicProfileCard>
+        <WhatOthersSeeRow />
+      </PublicProfileCard>
       <SyncCard />
       <RemindersCard />
+      <TidyUpCard />
       <Card rows title={me.myData}>
         <ExportRow />
         <ListRow

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Person } from '../../../../domain/book/filing';
+import { daysBetween, timeAt } from '../../../../domain/day';
+import type { Meeting } from '../../../../domain/edits';
+import { nightOf } from '../../../../domain/night';
+import type { LinkedProfile } from '../../../../domain/wire/exchange';
+import { useToast } from '../../../components/ui';
+import { useAccount } from '../../../context/AppContext';
+import { useStrings } from '../../../context/LanguageContext';
+import { useEndExchange } from '../../../hooks/useEndExchange';
+import { useTonight } from '../../../hooks/useTonight';
+import type { StackNavigation } from '../../../navigation/types';
+import { useLookAlikes } from './preview/useLookAlikes';
+
+interface Newcomer {
+  name: string;
+  /** When they added the user, and where if that is known. */
+  occasion: string;
+  night: string;
+  /** Only someone who added the user tonight was met where the user is now. */
+  meeting: Meeting | undefined;
+  lookAlikes: Person[];
+  preview(): void;
+  add(): Promise<void>;
+  /** Asks first, and resolves with whether the exchange was ended. */
+  remove(): Promise<boolean>;
+}
+
+/** Someone under "Added you", and what can be done about them. */
+export function useNewcomer(profile: LinkedProfile): Newcomer {
+  const { dates, exchange } = useStrings();
+  const words = exchange.addedYou;
+  const navigation = useNavigation<StackNavigation>();
+  const { links } = useAccount();
+  const tonight = useTonight();
+  const endExchange = useEndExchange('remove');
+  const toast = useToast();
+
+  const { id, nickname } = profile;
+  const linkedAt = Date.parse(profile.linkedAt);
+  const night = nightOf(linkedAt);
+  const { meeting, shop } = night === tonight.night ? tonight : {};
+  const recent = [words.when.tonight, words.when.lastNight][daysBetween(night, tonight.night)];
+  const when = recent ? words.at(recent, timeAt(linkedAt)) : dates.instant(linkedAt);
+  const preview = (): void => navigation.navigate('AddedYou', { profileId: id });
+
+  return {
+    name: nickname || words.nameless,
+    occasion: shop ? `${when} · ${shop.name}` : when,
+    night,
+    meeting,
+    lookAlikes: useLookAlikes(profile),
+    preview,
+    async add() {
+      if (!nickname) return preview();
+      await links.befriend(profile, { meeting });
+      toast(
+        shop ? exchange.preview.addedAt(nickname, shop.name) : exchange.preview.added(nickname),
+      );
+    },
+    remove: () => endExchange(id, nickname),
+  };
+}

@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Header, Screen } from '../../../components/ui';
+import { useStrings } from '../../../context/LanguageContext';
+import { useBook } from '../../../hooks/useBook';
+import type { ScreenProps } from '../../../navigation/types';
+import { space } from '../../../theme';
+import DuplicateCard from './DuplicateCard';
+import { useDuplicates } from './useDuplicates';
+
+export default function PossibleDuplicatesScreen({
+  navigation,
+}: ScreenProps<'PossibleDuplicates'>): ReactElement {
+  const words = useStrings().merge.duplicates;
+  const pairs = useDuplicates(useBook());
+  return (
+    <Screen
+      variant={pairs.length > 0 ? 'list' : 'page'}
+      header={<Header title={words.title} subtitle={words.subtitle} onBack={navigation.goBack} />}
+    >
+      {pairs.length > 0 ? (
+        <FlashList
+          data={pairs}
+          keyExtractor={({ second }) => second.id}
+          contentContainerStyle={styles.list}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <DuplicateCard {...item} />
+            </View>
+          )}
+        />
+      ) : (
+        <EmptyState icon="checkmark-done" tint="good" {...words.empty} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.lg },
+  item: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});
