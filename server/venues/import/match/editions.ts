@@ -22,7 +22,11 @@ export interface FileSummary {
  * since two extracts may overlap.
  */
 export function couldBeEdition(held: FileSummary, incoming: FileSummary, shared: number): boolean {
-  if (held.fileName === incoming.fileName)
-    return shared * 2 >= Math.min(held.venues, incoming.venues);
-  return stemOf(held.fileName) === stemOf(incoming.fileName) && shared * 2 >= held.venues;
+  if (shared * 2 >= held.venues) return stemOf(held.fileName) === stemOf(incoming.fileName);
+  // Under the very same name a list may shrink further, but not to a month's worth of renewals.
+  return (
+    held.fileName === incoming.fileName &&
+    shared * 2 >= incoming.venues &&
+    shared * 4 >= held.venues
+  );
 }
