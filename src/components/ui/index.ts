@@ -63,6 +63,7 @@ export { useFailureToast, useToast } from './overlays/useToast';
 export { usePress } from './controls/usePress';
 export { useAnnouncement } from './text/useAnnouncement';
 export { TabBarShown } from './layout/TabBarShown';
+export { useLargeText } from './layout/useLargeText';
 export type { Action } from './controls/action';
 export type { TabItem } from './controls/TabBar';
 export type { TextHandle } from './fields/TextEntry';

@@ -1,1 +1,95 @@
-export const people = { upToDate: 'Up to date' };
+import type { ClueField } from '../../../domain/book/clues';
+import { plural } from './plural';
+
+export const people = {
+  count: (count: number): string => plural(count, 'familiar face'),
+  add: 'Add friend',
+  empty: 'No one yet. Add someone you met tonight.',
+  fetching: 'Fetching your people…',
+  notFetched: 'People you saved on another phone will appear once there is a connection.',
+  upToDate: 'Up to date',
+  synced: 'Synced',
+  times: (count: number): string => `${count}×`,
+  views: { label: 'Group people', kana: 'By kana', shop: 'By shop' },
+  index: { other: 'Other', otherMark: '#', jumpTo: (row: string): string => `Jump to ${row}` },
+  noShop: 'No encounters yet',
+  headcount: (count: number): string => plural(count, 'person', 'people'),
+  tonight: {
+    title: 'Tonight',
+    open: 'Who’s who',
+    label: (shop: string): string => `Tonight at ${shop}: who’s who`,
+  },
+  birthdays: {
+    title: 'Upcoming birthdays',
+    near: 'Birthday soon',
+    turns: (age: number): string => `turns ${age}`,
+    age: (age: number): string => `${plural(age, 'year')} old`,
+    notice: (inDays: number): string =>
+      `Birthday ${['today', 'tomorrow'][inDays] ?? `in ${inDays} days`}`,
+  },
+  search: {
+    label: 'Search people',
+    placeholder: 'Name, looks, drink, keyword…',
+    friends: 'Friends',
+    staff: 'Staff',
+    none: {
+      title: 'No one matches',
+      message: 'Try fewer words, or what they wore, drank or talked about.',
+    },
+    clues: {
+      nickname: 'Name',
+      reading: 'Reading',
+      keywords: 'Keyword',
+      drinks: 'Drink',
+      hobbies: 'Hobby',
+      appearance: 'Appearance',
+      role: 'Role',
+      memo: 'Memo',
+      note: 'Note',
+      shop: 'Shop',
+    } satisfies Record<ClueField, string>,
+  },
+  detail: {
+    met: 'Met',
+    atShops: (count: number): string => plural(count, 'shop'),
+    firstSeen: 'First seen',
+    lastSeen: 'Last seen',
+    year: (year: string): string => year,
+    youNoted: (value: string): string => `You noted: ${value}`,
+    blank: { title: 'What do you remember?', subtitle: 'Looks, drinks, hobbies, birthday' },
+    gone: { title: 'This friend was deleted', message: 'You can restore them for 30 days.' },
+  },
+  edit: {
+    newTitle: 'New friend',
+    title: 'Edit friend',
+    follows: 'Follows their profile.',
+    followsNotice:
+      'Marked fields follow their profile. If you change one, yours shows until they next update their profile.',
+    alreadyKnown: 'Someone you already know?',
+    moreNamesakes: (count: number): string => `and ${count} more`,
+  },
+  remove: {
+    title: (name: string): string => `Delete ${name}?`,
+    message:
+      'Their encounters go too. For 30 days you can restore them from Recently deleted in Me.',
+    linked: 'Unless you unlink, they still see your profile and appear under Added you.',
+    andUnlink: 'Delete and unlink',
+    done: (name: string): string => `Deleted ${name}`,
+  },
+  encounters: {
+    title: 'Encounters',
+    add: 'Add encounter',
+    edit: 'Edit encounter',
+    all: (count: number): string => `All ${count}`,
+    none: 'None yet. Add one to remember where you met.',
+    chooseShop: 'Choose a shop',
+    shopMissing: 'Choose the shop where you met.',
+    nightHint: 'A night runs until 05:00, so this is still yesterday’s date.',
+    noteExample: 'What did you talk about?',
+    sameNight: 'You already have an encounter at this shop on that night.',
+    openIt: 'Open it',
+    remove: 'Delete encounter',
+    removeTitle: 'Delete this encounter?',
+    removed: 'Encounter deleted',
+  },
+};

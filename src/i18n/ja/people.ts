@@ -1,3 +1,91 @@
 import type { Strings } from '../en';
 
-export const people: Strings['people'] = { upToDate: '最新の状態です' };
+const headcount = (count: number): string => `${count.toLocaleString('ja')}人`;
+
+export const people: Strings['people'] = {
+  count: (count) => `顔なじみ ${headcount(count)}`,
+  add: '飲み友を追加',
+  empty: 'まだ誰もいません。\n今夜会った人を追加しましょう。',
+  fetching: '飲み友を読み込んでいます…',
+  notFetched: 'ほかの端末で登録した飲み友は、通信できるようになると表示されます。',
+  upToDate: '最新の状態です',
+  synced: '連携中',
+  times: (count) => `${count}回`,
+  views: { label: '並べ方', kana: '五十音順', shop: 'お店別' },
+  index: { other: 'その他', otherMark: '他', jumpTo: (row) => `「${row}」へ移動` },
+  noShop: '会った記録なし',
+  headcount,
+  tonight: { title: '今夜', open: '顔ぶれ', label: (shop) => `今夜のお店、${shop}の顔ぶれを見る` },
+  birthdays: {
+    title: 'もうすぐ誕生日',
+    near: 'もうすぐ誕生日',
+    turns: (age) => `${age}歳に`,
+    age: (age) => `${age}歳`,
+    notice: (inDays) => ['今日が誕生日', '明日が誕生日'][inDays] ?? `誕生日まであと${inDays}日`,
+  },
+  search: {
+    label: '飲み友を検索',
+    placeholder: '名前・見た目・お酒などで検索',
+    friends: '飲み友',
+    staff: 'スタッフ',
+    none: {
+      title: '見つかりませんでした',
+      message: '言葉を減らすか、服装や飲んでいたお酒、話したことで探してみてください。',
+    },
+    clues: {
+      nickname: '名前',
+      reading: 'よみ',
+      keywords: 'キーワード',
+      drinks: 'お酒',
+      hobbies: '趣味',
+      appearance: '見た目',
+      role: '担当',
+      memo: 'メモ',
+      note: 'ひとこと',
+      shop: 'お店',
+    },
+  },
+  detail: {
+    met: '会った回数',
+    atShops: (count) => `${count}軒で`,
+    firstSeen: '初対面',
+    lastSeen: '前回',
+    year: (year) => `${year}年`,
+    youNoted: (value) => `自分の記録：${value}`,
+    blank: { title: '覚えているうちにメモ', subtitle: '見た目・好きなお酒・趣味・誕生日' },
+    gone: { title: 'この飲み友は削除されています', message: '削除から30日以内なら復元できます。' },
+  },
+  edit: {
+    newTitle: '飲み友を追加',
+    title: '飲み友を編集',
+    follows: '相手のプロフィールと連携中。',
+    followsNotice:
+      '「連携中」の項目には相手のプロフィールが反映されます。書き換えた内容は、相手が次にプロフィールを更新するまで表示されます。',
+    alreadyKnown: 'もしかして、この人？',
+    moreNamesakes: (count) => `ほか${headcount(count)}`,
+  },
+  remove: {
+    title: (name) => `「${name}」を削除しますか？`,
+    message:
+      '会った記録も削除されます。30日以内なら、マイページの「最近削除した項目」から復元できます。',
+    linked: '連携を解除しない場合、相手には引き続きあなたのプロフィールが表示されます。',
+    andUnlink: '削除して連携も解除',
+    done: (name) => `「${name}」を削除しました`,
+  },
+  encounters: {
+    title: '会った記録',
+    add: '会った記録を追加',
+    edit: '会った記録を編集',
+    all: (count) => `全${count}件`,
+    none: 'まだありません。どこで会ったか残しておきましょう。',
+    chooseShop: 'お店を選ぶ',
+    shopMissing: '会ったお店を選んでください。',
+    nightHint: '朝5時までは前日の夜として記録します。',
+    noteExample: 'どんな話をしましたか？',
+    sameNight: 'この日、このお店で会った記録がすでにあります。',
+    openIt: '開く',
+    remove: 'この記録を削除',
+    removeTitle: 'この記録を削除しますか？',
+    removed: '記録を削除しました',
+  },
+};

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import {
+  LIMITS,
+  NO_TRAITS,
+  encounterInputSchema,
+  friendInputSchema,
+  optional,
+} from '../../../../../domain/fields';
+import { shownValues } from '../../../../../domain/published';
+import HiddenMemoField from '../../../../components/HiddenMemoField';
+import MeetingCard from '../../../../components/MeetingCard';
+import TraitFields from '../../../../components/TraitFields';
+import { Banner, Button, FormTextField, Header, Screen } from '../../../../components/ui';
+import { useAccount } from '../../../../context/AppContext';
+import { useStrings } from '../../../../context/LanguageContext';
+import { useBook } from '../../../../hooks/useBook';
+import { useRecordForm } from '../../../../hooks/useRecordForm';
+import { useTonight } from '../../../../hooks/useTonight';
+import type { ScreenProps } from '../../../../navigation/types';
+import DuplicateHint from './DuplicateHint';
+import { useProfileHints } from './useProfileHints';
+
+const formSchema = friendInputSchema.extend({
+  meeting: optional(encounterInputSchema.pick({ shopId: true, date: true })),
+});
+
+export default function FriendEditScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'FriendEdit'>): ReactElement {
+  const { actions, fields, people } = useStrings();
+  const { records } = useAccount();
+  const book = useBook();
+  const { night, shop } = useTonight();
+  // Another phone may merge the friend away while this form is open. The edit follows them.
+  const homeOf = (id: string): string => book.person(id)?.id ?? id;
+  const friend = params.id ? book.tables.records.friends.get(homeOf(params.id)) : undefined;
+  const shopId = params.shopId ?? shop?.id;
+  const hints = useProfileHints(friend);
+
+  const { form, id, submit } = useRecordForm({
+    id: params.id,
+    schema: formSchema,
+    initial: friend
+      ? shownValues(friend)
+      : { ...NO_TRAITS, memo: '', meeting: shopId ? { shopId, date: night } : undefined },
+    save: ({ values: { meeting, ...values }, before: { meeting: offered, ...before }, ...rest }) =>
+      records.saveFriend(
+        { ...rest, id: homeOf(rest.id), values, before: friend && before },
+        meeting,
+      ),
+    onSaved: (saved) =>
+      friend
+        ? navigation.popTo('FriendDetail', { id: saved })
+        : navigation.replace('FriendDetail', { id: saved }),
+  });
+  const { control } = form;
+
+  return (
+    <Screen
+      variant="form"
+      header={
+        <Header
+          title={friend ? people.edit.title : people.edit.newTitle}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={<Button title={actions.save} onPress={submit} />}
+    >
+      {!friend && (
+        <Controller
+          control={control}
+          name="meeting"
+          render={({ field }) => <MeetingCard value={field.value} onChange={field.onChange} />}
+        />
+      )}
+      {hints && <Banner tint="neutral" icon="sync-outline" message={people.edit.followsNotice} />}
+      <TraitFields
+        form={form}
+        hints={hints}
+        indexed
+        autoFocus={!friend}
+        belowName={<DuplicateHint form={form} id={homeOf(id)} />}
+      />
+      <FormTextField
+        control={control}
+        name="memo"
+        label={fields.memo}
+        limit={LIMITS.memo}
+        multiline
+      />
+      <HiddenMemoField form={form} recordId={homeOf(id)} />
+    </Screen>
+  );
+}
