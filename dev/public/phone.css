@@ -14,6 +14,20 @@ body,
   margin: 0;
 }
 
+/* Only Metro's first build keeps the page empty for this long. */
+#root:empty::before {
+  content: 'Building the app…';
+  margin: auto;
+  color: #d0d0d8;
+  animation: unseen 3s step-end;
+}
+
+@keyframes unseen {
+  from {
+    visibility: hidden;
+  }
+}
+
 /* On a wide window the page itself is the phone, so that sheets and toasts stay inside it. */
 @media (min-width: 800px) {
   html {

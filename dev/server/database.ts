@@ -41,19 +41,22 @@ async function holds(db: Database, query: string): Promise<boolean> {
 const hasTable = (db: Database, table: string): Promise<boolean> =>
   holds(db, `select where to_regclass('${table}') is not null`);
 
-/** Here anyone can read anyone's sign-in code, so real accounts must never be served. */
-async function isSomeoneElses(db: Database): Promise<boolean> {
-  if (await hasTable(db, MARK)) return false;
-  return (await hasTable(db, 'users')) && holds(db, 'select from users');
+/** Marks the database as one for development, unless it has accounts from elsewhere. */
+async function claim(db: Database): Promise<boolean> {
+  if (await hasTable(db, MARK)) return true;
+  if ((await hasTable(db, 'users')) && (await holds(db, 'select from users'))) return false;
+  await db.$client.query(`create schema if not exists dev; create table ${MARK} ()`);
+  return true;
 }
 
 /** Creates the database if need be and migrates it, or refuses it without changing anything. */
 export async function openDevDatabase(address: string): Promise<Database> {
   const url = new URL(address);
-  await createIfMissing(url).catch((error: unknown) => Promise.reject(databaseRemedy(error, url)));
   const db = openDatabase(address);
-  if (await isSomeoneElses(db)) {
-    await db.$client.end();
+  const claimed = await createIfMissing(url)
+    .then(() => claim(db))
+    .catch((error: unknown) => Promise.reject(databaseRemedy(error, url)));
+  if (!claimed) {
     throw remedy(
       `The database "${url.pathname.slice(1)}" has accounts, but npm run dev didn't seed it.`,
       'It has been left untouched, since the dev server shows every sign-in code.',
@@ -61,7 +64,6 @@ export async function openDevDatabase(address: string): Promise<Database> {
       ANOTHER_ADDRESS,
     );
   }
-  await db.$client.query(`create schema if not exists dev; create table if not exists ${MARK} ()`);
   await migrateDatabase(db);
   return db;
 }

@@ -1,20 +1,11 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
-import { databaseUrlSchema, readSettings, settingsSchema } from '../../server/settings';
+import { readSettings } from '../../server/settings';
 import { TEST_LOGINS } from '../samples/logins';
 import { startBackend } from './backend';
 import { startMetro } from './metro';
-import { chooseNetwork, claimPort } from './network';
-
-const { PORT } = settingsSchema.shape;
-const devSettingsSchema = z.object({
-  DATABASE_URL: databaseUrlSchema
-    .refine(URL.canParse, 'is not a URL. Percent-encode any # / ? or @ in the password.')
-    .default('postgres://postgres:postgres@localhost:5432/najimi_dev'),
-  PORT,
-  APP_PORT: PORT.default(8081),
-});
+import { LOOPBACK, claimPort, lanAddress, lanAt } from './network';
+import { devSettingsSchema } from './settings';
 
 function printTable(rows: [label: string, value: string | undefined][]): void {
   const lines = rows.flatMap(([label, value]) => (value ? `  ${label.padEnd(18)}${value}` : []));
@@ -26,7 +17,7 @@ async function develop(): Promise<number> {
     options: { lan: { type: 'boolean', default: false }, fake: { type: 'boolean' } },
   });
   const settings = readSettings(devSettingsSchema, process.env);
-  const network = chooseNetwork(values.lan);
+  const network = values.lan ? lanAt(settings.LAN_ADDRESS ?? lanAddress()) : LOOPBACK;
 
   // Expo would offer another port, which the API wouldn't know to let in.
   const { port, close } = await claimPort(network, settings.APP_PORT, 'APP_PORT');

@@ -10,13 +10,16 @@ export interface Network {
   host: string;
 }
 
-export function chooseNetwork(lan: boolean, interfaces = networkInterfaces): Network {
-  if (!lan) return { lan, bind: '127.0.0.1', host: 'localhost' };
-  const host = Object.values(interfaces())
+export const LOOPBACK: Network = { lan: false, bind: '127.0.0.1', host: 'localhost' };
+
+export const lanAt = (host: string): Network => ({ lan: true, bind: '0.0.0.0', host });
+
+export function lanAddress(interfaces = networkInterfaces()): string {
+  const found = Object.values(interfaces)
     .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal)?.address;
-  if (!host) throw remedy("--lan needs a network. Join the phone's Wi-Fi and try again.");
-  return { lan, bind: '0.0.0.0', host };
+    .find((each) => each?.family === 'IPv4' && !each.internal);
+  if (!found) throw remedy("--lan needs a network. Join the phone's Wi-Fi and try again.");
+  return found.address;
 }
 
 /** `setting` is the variable that would choose another port. */

@@ -1,13 +1,14 @@
+import { userInfo } from 'node:os';
+
 /** A problem that the person at the terminal can mend, in a few lines that say how. */
 export const remedy = (...lines: string[]): Error => new Error(lines.join('\n'));
 
-export const ANOTHER_ADDRESS =
-  '  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/najimi_dev npm run dev';
+export const ANOTHER_ADDRESS = '  export DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/DATABASE';
 
 /** What to do about a failure to open, or to create, the database at `url`. */
 export function databaseRemedy(error: unknown, url: URL): Error {
   const { code, message } = error as { code?: string; message: string };
-  const role = decodeURIComponent(url.username);
+  const role = decodeURIComponent(url.username) || userInfo().username;
   const name = url.pathname.slice(1);
 
   // PostgreSQL answers a missing role as it does a wrong password, unless it trusts the caller.
@@ -23,7 +24,9 @@ export function databaseRemedy(error: unknown, url: URL): Error {
   if (code === '42501') {
     return remedy(
       `The role "${role}" may not create or use the database "${name}". In psql as a superuser:`,
-      `  CREATE DATABASE "${name}" OWNER "${role}" TEMPLATE template0 ENCODING 'UTF8';`,
+      `  ALTER ROLE "${role}" CREATEDB;`,
+      'and, if the database is there already:',
+      `  ALTER DATABASE "${name}" OWNER TO "${role}";`,
     );
   }
   return remedy(

@@ -4,7 +4,7 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-function findChromium(): string {
+export function findChromium(): string {
   const folders = String(process.env.PATH).split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = process.env.CHROMIUM_PATH || onPath.find(existsSync);
