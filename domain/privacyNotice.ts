@@ -17,7 +17,7 @@ const en: Article = {
       paragraphs: [
         'Your people, shops, staff and encounters, so that they reach your other phones. No other user can see them. They are not end-to-end encrypted, so whoever runs the server could read them: keep anything sensitive in a hidden memo.',
         'Your email address, to which sign-in codes are mailed, and when each of your phones signed in. If you use Apple, Google or LINE: the identifier they give us, an address that they vouch for, and for Apple and LINE a token with which to disconnect later. They learn that you use Najimi, and nothing that you write.',
-        'Your public profile fields, whom you have exchanged with or removed, and the shops that you have shared.',
+        'Your public profile fields, whom you have exchanged with or removed, and the shops that you have shared. To limit abuse, requests are also counted for a short while by a hash of their network address.',
       ],
     },
     {
@@ -66,7 +66,7 @@ const ja: Article = {
       paragraphs: [
         '飲み友・お店・スタッフ・会った記録は、ほかの端末と同期するためにサーバーに保存します。ほかのユーザーには見えません。エンドツーエンド暗号化はしていないため、サーバーの運営者は技術的には閲覧できます。知られたくない内容は秘密メモをお使いください。',
         '確認コードを送るためのメールアドレスと、各端末でログインした日時を保存します。Apple・Google・LINEでログインする場合は、各社が発行する識別子と確認済みのメールアドレス、AppleとLINEについては連携解除用のトークンも保存します。各社にはなじみの利用が伝わりますが、記録の内容は伝わりません。',
-        '公開中のプロフィール項目、交換した相手と解除した相手、共有したお店も保存します。',
+        '公開中のプロフィール項目、交換した相手と解除した相手、共有したお店も保存します。不正利用を防ぐため、IPアドレスのハッシュごとの通信回数も一時的に記録します。',
       ],
     },
     {

@@ -18,6 +18,7 @@ export function fakeAccount({ accounts, sessions }: Memory, { asUser, token }: C
   return {
     methods: () => asUser(({ email }) => ({ email, providers: [] })),
     attach: () => asUser(() => fail('conflict', 'has_email')),
+    detach: () => asUser(() => fail('conflict', 'last_method')),
     signOutOthers: () => asUser(endOtherSessions),
     // A link needs a server to lead to.
     exportLink: () => asUser(() => fail('offline')),

@@ -10,7 +10,8 @@ export const PROVIDER_TITLES: Record<ProviderName, string> = {
   line: 'LINE',
 };
 
-export type SignInMethod = 'email' | ProviderName;
+export const signInMethodSchema = z.enum(['email', ...PROVIDERS]);
+export type SignInMethod = z.infer<typeof signInMethodSchema>;
 
 /** A provider that a newer server knows and this app doesn't is left out. */
 export const providerListSchema = z

@@ -7,8 +7,7 @@ import { rateCounters } from '../db/schema/rateCounters';
 import { identities, socialTickets } from '../db/schema/social';
 import { users } from '../db/schema/users';
 import { hashOf } from '../secrets';
-
-type StoredIdentity = typeof identities.$inferSelect;
+import { revokeGrants, type StoredIdentity } from '../social/identities';
 
 /** Most rows go with the user's. Those of a sign-in under way name the person, not the account. */
 async function deleteRows(tx: Queries, userId: string): Promise<StoredIdentity[]> {
@@ -28,18 +27,6 @@ async function deleteRows(tx: Queries, userId: string): Promise<StoredIdentity[]
   return held;
 }
 
-/** The rows go first: a provider that is down must not keep anyone's data here. */
-export async function deleteAccount(
-  { db, providers, log }: Services,
-  userId: string,
-): Promise<void> {
-  const held = await inTransaction(db, (tx) => deleteRows(tx, userId));
-  await Promise.all(
-    held.map(async ({ provider, grant }) => {
-      if (!grant) return;
-      await providers[provider]
-        ?.revoke(grant)
-        .catch((err: unknown) => log.warn({ err, provider }, 'grant not revoked'));
-    }),
-  );
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await revokeGrants(services, await inTransaction(services.db, (tx) => deleteRows(tx, userId)));
 }

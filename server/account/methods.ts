@@ -1,13 +1,15 @@
 import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { SignInMethods } from '../../domain/wire/account';
 import type { SignInRequest } from '../../domain/wire/auth';
+import type { SignInMethod } from '../../domain/wire/social';
 import { redeemCode } from '../auth/codes';
+import { lockUser } from '../auth/users';
 import type { Services } from '../context';
-import type { Queries } from '../db/database';
+import { inTransaction, type Queries } from '../db/database';
 import { identities } from '../db/schema/social';
 import { users } from '../db/schema/users';
 import { HttpError } from '../http/errors';
-import { userIdForIdentity } from '../social/identities';
+import { revokeGrants, userIdForIdentity } from '../social/identities';
 import { redeemTicket } from '../social/tickets';
 
 const inUse = (): HttpError =>
@@ -50,4 +52,31 @@ export async function attachMethod(
     await redeemCode(services, proof.email, proof.code);
     await attachEmail(services.db, userId, proof.email);
   }
+}
+
+/** Refuses to leave the account without a method that works on this server. */
+export async function detachMethod(
+  services: Services,
+  userId: string,
+  method: SignInMethod,
+): Promise<void> {
+  const deleted = await inTransaction(services.db, async (tx) => {
+    await lockUser(tx, userId);
+    const { email, providers } = await listMethods(tx, userId);
+    const hasAnother =
+      (email && method !== 'email') ||
+      providers.some((name) => name !== method && services.providers[name]);
+    if (!hasAnother)
+      throw new HttpError(409, 'last_method', 'An account needs one way to sign in.');
+
+    if (method === 'email') {
+      await tx.update(users).set({ email: null }).where(eq(users.id, userId));
+      return [];
+    }
+    return tx
+      .delete(identities)
+      .where(and(eq(identities.userId, userId), eq(identities.provider, method)))
+      .returning();
+  });
+  await revokeGrants(services, deleted);
 }

@@ -2,15 +2,17 @@ import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import type { Article } from '../../domain/article';
 import type { Language } from '../../domain/language';
+import { signInMethodSchema } from '../../domain/wire/social';
 import { parseProof } from '../auth/proof';
 import { endOtherSessions } from '../auth/sessions';
 import type { Context } from '../context';
 import { sendArticle } from '../http/articlePage';
+import { parse } from '../http/parse';
 import { addressOf, spend } from '../limits/rates';
 import { deleteAccount } from './deleteAccount';
 import { exportJson } from './exportJson';
 import { createExportLink, redeemExportLink } from './exportLinks';
-import { attachMethod, listMethods } from './methods';
+import { attachMethod, detachMethod, listMethods } from './methods';
 
 const DEAD_LINK: Record<Language, Article> = {
   en: {
@@ -40,6 +42,11 @@ export function accountRouter(context: Context): Router {
     .post('/account/methods', async (request, response) => {
       const { userId } = await authenticate(request);
       await attachMethod(context, userId, parseProof(request.body));
+      response.json(await listMethods(db, userId));
+    })
+    .delete('/account/methods/:method', async (request, response) => {
+      const { userId } = await authenticate(request);
+      await detachMethod(context, userId, parse(signInMethodSchema, request.params.method));
       response.json(await listMethods(db, userId));
     })
     .delete('/account/other-sessions', async (request, response) => {

@@ -11,6 +11,8 @@ export interface ProvenIdentity extends Identity {
   provider: ProviderName;
 }
 
+export type StoredIdentity = typeof identities.$inferSelect;
+
 async function accountFor(tx: Queries, { email }: Identity, now: number): Promise<string> {
   if (email) return userIdForEmail(tx, email, now);
   const createdAt = new Date(now);
@@ -45,4 +47,19 @@ export function userIdForIdentity(
       .values({ provider, subject, grant, userId: owner, createdAt: new Date(now) });
     return owner;
   });
+}
+
+/** For identities that are already deleted: a provider that is down must not keep anyone here. */
+export async function revokeGrants(
+  { providers, log }: Services,
+  deleted: StoredIdentity[],
+): Promise<void> {
+  await Promise.all(
+    deleted.map(async ({ provider, grant }) => {
+      if (!grant) return;
+      await providers[provider]
+        ?.revoke(grant)
+        .catch((err: unknown) => log.warn({ err, provider }, 'grant not revoked'));
+    }),
+  );
 }

@@ -1,23 +1,31 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { SignInMethods } from '../../domain/wire/account';
-import type { ProviderName } from '../../domain/wire/social';
+import type { ProviderName, SignInMethod } from '../../domain/wire/social';
 import { useAccount } from '../context/AppContext';
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 
 const queryKey = ['signInMethods'];
 
-interface Methods {
-  methods: UseQueryResult<SignInMethods>;
-  attachEmail(email: string, code: string): Promise<unknown>;
-  attachProvider(provider: ProviderName): Promise<unknown>;
+export function useSignInMethods(): UseQueryResult<SignInMethods> {
+  const methods = useQuery({ queryKey, queryFn: useAccount().access.methods });
+  useRetryOnReconnect(methods);
+  return methods;
 }
 
-export function useSignInMethods(): Methods {
+interface MethodChanges {
+  attachEmail(email: string, code: string): Promise<unknown>;
+  attachProvider(provider: ProviderName): Promise<unknown>;
+  detach(method: SignInMethod): Promise<unknown>;
+}
+
+/** Each change shows in `useSignInMethods` as soon as the server has made it. */
+export function useMethodChanges(): MethodChanges {
   const { access } = useAccount();
   const queries = useQueryClient();
   const show = (methods?: SignInMethods): unknown => queries.setQueryData(queryKey, methods);
   return {
-    methods: useQuery({ queryKey, queryFn: access.methods }),
     attachEmail: (email, code) => access.attachEmail(email, code).then(show),
     attachProvider: (provider) => access.attachProvider(provider).then(show),
+    detach: (method) => access.detach(method).then(show),
   };
 }

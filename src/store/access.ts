@@ -1,5 +1,5 @@
 import type { SignInMethods } from '../../domain/wire/account';
-import type { ProviderName } from '../../domain/wire/social';
+import type { ProviderName, SignInMethod } from '../../domain/wire/social';
 import type { StoreServices } from './account';
 import type { Online } from './online';
 import { fetchTicket } from './socialTicket';
@@ -10,6 +10,7 @@ export interface Access {
   attachEmail(email: string, code: string): Promise<SignInMethods>;
   /** Gives nothing if the user cancels. */
   attachProvider(provider: ProviderName): Promise<SignInMethods | undefined>;
+  detach(method: SignInMethod): Promise<SignInMethods>;
   signOutOthers(): Promise<void>;
   /** Has the phone's browser download everything that the server holds. */
   exportData(): Promise<void>;
@@ -27,6 +28,7 @@ export function createAccess(
       const ticket = await fetchTicket(services, provider);
       return ticket && online((api) => api.account.attach(ticket));
     },
+    detach: (method) => online((api) => api.account.detach(method)),
     signOutOthers: () => online((api) => api.account.signOutOthers()),
     async exportData() {
       await sendUnsent();

@@ -16,6 +16,8 @@ export interface Copy {
   shops: number;
   unsentChanges: number;
   hiddenMemos: number;
+  /** Half-written forms, and scanned codes that are yet to be added. */
+  unfinished: number;
   privateFields: Trait[];
 }
 
@@ -24,6 +26,8 @@ export async function describeCopy({
   notebook,
   profile,
   hiddenMemos,
+  drafts,
+  keptCodes,
 }: Account): Promise<Copy> {
   await notebook.complete();
   const { book, unsent } = notebook.getState();
@@ -35,6 +39,7 @@ export async function describeCopy({
     shops: book.shops().length,
     unsentChanges: unsent + Number(hasUnsent(mine)),
     hiddenMemos: countWritten(hiddenMemos.getState().memos),
+    unfinished: drafts.forms().length + keptCodes.getState().codes.length,
     privateFields: privateFields(mine),
   };
 }

@@ -84,6 +84,32 @@ describe('sign-in methods', () => {
     expect((await server.signIn(byEmail.email)).userId).toBe(byEmail.userId);
   });
 
+  test('a removed method no longer opens the account, and its grant is revoked', async () => {
+    const { api, email, userId } = await server.newSession();
+    for (const provider of ['apple', 'line'] as const)
+      await api.account.attach(await ticketFor(provider, email));
+
+    expect(await api.account.detach('line')).toEqual({ email, providers: ['apple'] });
+    expect(local.revoked).toEqual(['line']);
+    expect((await signInWith('line', email)).userId).not.toBe(userId);
+
+    expect(await api.account.detach('email')).toEqual({ providers: ['apple'] });
+    expect((await server.signIn(email)).userId).not.toBe(userId);
+    expect((await signInWith('apple', email)).userId).toBe(userId);
+  });
+
+  test('the last method stays, even when two phones each remove one of two', async () => {
+    const { api } = await server.newSession();
+    await api.account.attach(await ticketFor('line'));
+    const outcomes = await Promise.allSettled([
+      api.account.detach('email'),
+      api.account.detach('line'),
+    ]);
+    expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'last_method' } },
+    ]);
+  });
+
   test('signing out other phones leaves this phone, and other people’s', async () => {
     const [mine, stranger] = [await server.newSession(), await server.newSession()];
     const lost = await server.newSession(mine.email);

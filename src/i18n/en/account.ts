@@ -5,7 +5,11 @@ export const account = {
     title: 'Sign-in methods',
     lead: 'Every method added here opens this account. Add one before you sign in with it, or it may open a new, empty account.',
     attached: 'Added',
-    attach: (method: string): string => `Add ${method}`,
+    detach: 'Remove',
+    detachOne: (method: string): string => `Remove ${method}`,
+    detachQuestion: (method: string): string => `Remove ${method}?`,
+    remaining: (methods: string[]): string => `From then on, sign in with ${methods.join(' or ')}.`,
+    attachOne: (method: string): string => `Add ${method}`,
     attachEmail: 'Add an email',
     attachEmailHint: 'We’ll send a code to check that it is yours.',
   },
@@ -22,7 +26,7 @@ export const account = {
     title: 'Sign out',
     question: 'Sign out?',
     kept: 'Birthday reminders stop. This phone keeps its copy for your next sign-in, unless you erase it.',
-    andErase: 'Sign out and erase',
+    andErase: 'Sign out and erase…',
   },
   copy: {
     keptHere: 'Kept on this phone',
@@ -38,6 +42,8 @@ export const account = {
       'Everything here has been synced, and erasing leaves the account itself as it is.',
     hiddenMemos: (count: number): string => plural(count, 'hidden memo'),
     unsentChanges: (count: number): string => `${plural(count, 'change')} not yet synced`,
+    unfinished: (count: number): string =>
+      plural(count, 'unfinished form or scanned code', 'unfinished forms or scanned codes'),
     privateFields: (list: string): string => `Private profile fields: ${list}`,
   },
   export: {

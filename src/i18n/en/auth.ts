@@ -6,7 +6,7 @@ export const auth = {
   or: 'or',
   continueWith: (provider: string): string => `Continue with ${provider}`,
   lastUsed: 'Last used',
-  providersUnknown: 'Other ways to sign in couldn’t be loaded.',
+  providersUnknown: 'Any other ways to sign in will show here once you’re connected.',
   accountDeleted: 'Your account has been deleted.',
   codeTitle: 'Check your email',
   codeSentTo: 'We sent a six-digit code to',
@@ -14,7 +14,7 @@ export const auth = {
   codeHint: 'It works for ten minutes. Not there? Look in your spam folder.',
   signIn: 'Sign in',
   resend: 'Send a new code',
-  resendIn: (seconds: number): string => `Send a new code in ${seconds} s`,
+  resendIn: (seconds: number): string => `You can ask for a new code in ${seconds} s`,
   resent: 'A new code is on its way.',
   /** By the server's error code. */
   refusals: {
@@ -23,7 +23,8 @@ export const auth = {
     wrong_ticket: TRY_AGAIN,
     provider_unavailable: TRY_AGAIN,
     method_in_use:
-      'That already opens another Najimi account. To use it here, sign in with it and delete that account first.',
+      'That already opens another Najimi account. Sign in with it, and remove it there or delete that account first.',
+    last_method: 'This is your only way to sign in. Add another one first.',
     has_email: 'This account already has an email address.',
   },
 };

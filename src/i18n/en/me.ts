@@ -15,7 +15,6 @@ export const me = {
     refused: (count: number): string => `${plural(count, 'record')} not accepted`,
     now: 'Sync now',
     last: (ago: string): string => `Last synced ${ago}`,
-    done: 'Up to date',
     failures: {
       offline:
         'No connection. Everything is safe on this phone, and syncs when you’re back online.',

@@ -8,10 +8,10 @@ export const auth: Strings['auth'] = {
   or: 'または',
   continueWith: (provider) => `${provider}で続ける`,
   lastUsed: '前回使用',
-  providersUnknown: 'ほかのログイン方法を読み込めませんでした。',
+  providersUnknown: 'ほかのログイン方法は、通信できるようになると表示されます。',
   accountDeleted: 'アカウントを削除しました。',
   codeTitle: '確認コードの入力',
-  codeSentTo: '次のアドレスに6桁のコードを送りました。',
+  codeSentTo: '6桁のコードを送りました。',
   code: '確認コード',
   codeHint: '有効期限は10分です。届かないときは迷惑メールフォルダもご確認ください。',
   signIn: 'ログイン',
@@ -24,7 +24,8 @@ export const auth: Strings['auth'] = {
     wrong_ticket: TRY_AGAIN,
     provider_unavailable: TRY_AGAIN,
     method_in_use:
-      'すでに別のなじみアカウントで使われています。こちらで使うには、その方法でログインして、先にそのアカウントを削除してください。',
+      'すでに別のなじみアカウントで使われています。先にその方法でログインして、解除するか、そのアカウントを削除してください。',
+    last_method: 'ログイン方法がなくなるため解除できません。先にほかの方法を追加してください。',
     has_email: 'このアカウントには、すでにメールアドレスが登録されています。',
   },
 };

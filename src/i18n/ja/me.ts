@@ -15,7 +15,6 @@ export const me: Strings['me'] = {
     refused: (count) => `同期できない記録が${count}件`,
     now: '今すぐ同期',
     last: (ago) => `最終同期：${ago}`,
-    done: '最新の状態です',
     failures: {
       offline: '通信できません。内容はこの端末に保存されていて、つながり次第同期されます。',
       storage: '端末の空き容量が足りません。同期を続けるには容量を空けてください。',
@@ -40,7 +39,7 @@ export const me: Strings['me'] = {
   about: {
     title: 'なじみについて',
     version: (version) => `バージョン ${version}`,
-    privacyHint: 'データの保存場所と削除の方法',
+    privacyHint: '保存場所と削除の方法',
     venueData: '店舗データの出典',
     creditsOffline: '出典の表示には通信が必要です。',
     builtWith: 'ライセンス',

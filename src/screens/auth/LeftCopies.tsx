@@ -1,28 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button, Card, ListRow, useConfirm, useToast } from '../../components/ui';
+import { Button, Card, ListRow, useToast } from '../../components/ui';
 import { useStores } from '../../context/AppContext';
 import { useStrings } from '../../context/LanguageContext';
-import { wordOnlyHere } from '../../i18n/wordOnlyHere';
+import { useConfirmErase } from '../../hooks/useConfirmErase';
 import type { Copy } from '../../store/copies';
 
 /** What signed-out accounts have left on this phone, with a way to erase each. */
 export default function LeftCopies(): ReactElement | null {
   const { session } = useStores();
-  const strings = useStrings();
-  const { copy: words } = strings.account;
-  const confirm = useConfirm();
+  const words = useStrings().account.copy;
+  const confirmErase = useConfirmErase();
   const toast = useToast();
   const { data: copies, refetch } = useQuery({ queryKey: ['copies'], queryFn: session.copies });
   if (!copies?.length) return null;
 
   async function erase(copy: Copy): Promise<void> {
-    const sure = await confirm({
-      title: words.eraseQuestion,
-      message: wordOnlyHere(strings, copy),
-      choices: [{ value: true, title: words.erase, variant: 'danger' }],
-    });
-    if (!sure) return;
+    if (!(await confirmErase(copy))) return;
     await session.eraseCopy(copy.userId);
     await refetch();
     toast(words.erased);

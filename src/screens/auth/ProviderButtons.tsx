@@ -7,24 +7,16 @@ import { useStrings } from '../../context/LanguageContext';
 import { useProviders } from '../../hooks/useProviders';
 import { colors, sizes, space } from '../../theme';
 import LastUsed from './LastUsed';
-import { PROVIDER_ICONS } from './providerIcons';
+import { METHOD_ICONS } from './methodIcons';
 import { useAttempt } from './useAttempt';
 
 export default function ProviderButtons(): ReactElement | null {
   const { signIn } = useStores();
-  const { actions, auth } = useStrings();
-  const { data: providers, isError, refetch } = useProviders();
+  const { auth } = useStrings();
+  const { data: providers, isFetched } = useProviders();
   const { attempt, busy, failure } = useAttempt();
 
-  if (!providers && isError) {
-    return (
-      <Banner
-        tint="neutral"
-        message={auth.providersUnknown}
-        action={{ title: actions.refresh, onPress: refetch }}
-      />
-    );
-  }
+  if (!providers && isFetched) return <Banner tint="neutral" message={auth.providersUnknown} />;
   if (!providers?.length) return null;
 
   return (
@@ -43,7 +35,7 @@ export default function ProviderButtons(): ReactElement | null {
           <LastUsed key={provider} method={provider}>
             <Button
               variant="secondary"
-              icon={PROVIDER_ICONS[provider]}
+              icon={METHOD_ICONS[provider]}
               title={title}
               // The providers' guidelines don't allow capitals.
               userText={title}

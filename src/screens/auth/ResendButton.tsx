@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextButton, useToast } from '../../components/ui';
+import { Text, TextButton, useToast } from '../../components/ui';
 import { useServices, useStores } from '../../context/AppContext';
 import { useLanguage, useStrings } from '../../context/LanguageContext';
 import { useNow } from '../../hooks/useNow';
@@ -19,7 +19,6 @@ export default function ResendButton({ email }: Props): ReactElement {
   const toast = useToast();
   const [sentAt, setSentAt] = useState(clock.now);
   const waited = Math.max(0, Math.floor((useNow(SECOND_MS) - sentAt) / SECOND_MS));
-  const waiting = waited < WAIT_SECONDS;
 
   async function resend(): Promise<void> {
     await session.requestCode({ email, locale });
@@ -27,12 +26,10 @@ export default function ResendButton({ email }: Props): ReactElement {
     toast(auth.resent);
   }
 
+  if (waited >= WAIT_SECONDS) return <TextButton title={auth.resend} onPress={resend} />;
   return (
-    <TextButton
-      title={waiting ? auth.resendIn(WAIT_SECONDS - waited) : auth.resend}
-      tone={waiting ? 'main' : 'accent'}
-      disabled={waiting}
-      onPress={resend}
-    />
+    <Text preset="small" tone="faint" centered>
+      {auth.resendIn(WAIT_SECONDS - waited)}
+    </Text>
   );
 }

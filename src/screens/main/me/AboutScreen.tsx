@@ -22,7 +22,7 @@ export default function AboutScreen({ navigation }: ScreenProps<'About'>): React
   const { data: venueCredits = [], isLoadingError, refetch } = useVenueCredits();
   return (
     <Screen header={<Header title={me.about.title} onBack={navigation.goBack} />}>
-      <Stack gap="xs" centered>
+      <Stack gap="sm" centered>
         <Lantern />
         <Text preset="lead" centered>
           {brand.tagline}

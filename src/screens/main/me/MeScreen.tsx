@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, ListRow, Screen } from '../../../components/ui';
-import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
+import { useRefresh } from '../../../hooks/useRefresh';
 import type { ScreenProps } from '../../../navigation/types';
 import TidyUpCard from '../merge/TidyUpCard';
 import PublicProfileCard from '../profile/PublicProfileCard';
@@ -16,10 +16,10 @@ import RemindersCard from './RemindersCard';
 import SyncCard from './SyncCard';
 
 export default function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElement {
-  const { sync } = useAccount();
+  const refresh = useRefresh();
   const { account, me } = useStrings();
   return (
-    <Screen header={<MeHeader />} onRefresh={sync.now}>
+    <Screen header={<MeHeader />} onRefresh={refresh}>
       <RemindersBanner />
       <UnsentProfileBanner />
       <PublicProfileCard>

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { hasUnsent } from '../../../../domain/myProfile';
-import { Card, ListRow, useToast } from '../../../components/ui';
+import { Card, ListRow } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useNow } from '../../../hooks/useNow';
+import { useRefresh } from '../../../hooks/useRefresh';
 import type { StackNavigation } from '../../../navigation/types';
 import type { SyncFailure } from '../../../store/sync';
 
@@ -16,7 +17,7 @@ export default function SyncCard(): ReactElement {
     dates,
     me: { sync: words },
   } = useStrings();
-  const toast = useToast();
+  const refresh = useRefresh();
   const now = useNow();
   const { running, failure } = useStore(sync);
   const syncedAt = useStore(syncProgress, (progress) => progress.syncedAt);
@@ -32,12 +33,6 @@ export default function SyncCard(): ReactElement {
     if (unsent > 0) return { ...behind, title: words.unsent(unsent) };
     if (failure || !syncedAt) return { ...behind, title: words.behind };
     return { icon: 'cloud-done-outline', tint: 'good', title: words.level };
-  }
-
-  async function syncNow(): Promise<void> {
-    const fellShort = await sync.now();
-    if (fellShort) toast(explain(fellShort), { tint: 'warning' });
-    else if (notebook.getState().refused.length === 0) toast(words.done);
   }
 
   return (
@@ -56,7 +51,7 @@ export default function SyncCard(): ReactElement {
         icon="sync-outline"
         title={words.now}
         subtitle={syncedAt ? words.last(dates.ago(syncedAt, now)) : undefined}
-        onPress={syncNow}
+        onPress={refresh}
       />
     </Card>
   );

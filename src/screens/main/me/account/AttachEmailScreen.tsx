@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Header, Screen } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useSignInMethods } from '../../../../hooks/useSignInMethods';
+import { useMethodChanges } from '../../../../hooks/useSignInMethods';
 import type { ScreenProps } from '../../../../navigation/types';
 import CodeForm from '../../../auth/CodeForm';
 import EmailForm from '../../../auth/EmailForm';
@@ -10,7 +10,7 @@ export default function AttachEmailScreen({
   navigation,
 }: ScreenProps<'AttachEmail'>): ReactElement {
   const { account, actions } = useStrings();
-  const { attachEmail } = useSignInMethods();
+  const { attachEmail } = useMethodChanges();
   const [sentTo, setSentTo] = useState<string>();
 
   async function attach(email: string, code: string): Promise<void> {

@@ -1,61 +1,93 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import type { SignInMethods } from '../../../../../domain/wire/account';
-import { PROVIDER_TITLES, type ProviderName } from '../../../../../domain/wire/social';
-import { Badge, Banner, Button, Card, ListRow } from '../../../../components/ui';
+import {
+  PROVIDER_TITLES,
+  type ProviderName,
+  type SignInMethod,
+} from '../../../../../domain/wire/social';
+import { Banner, Button, Card, ListRow, useConfirm } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { PROVIDER_ICONS } from '../../../auth/providerIcons';
+import { useMethodChanges } from '../../../../hooks/useSignInMethods';
+import type { StackNavigation } from '../../../../navigation/types';
+import { METHOD_ICONS } from '../../../auth/methodIcons';
 import { useAttempt } from '../../../auth/useAttempt';
 
 interface Props {
-  attached: SignInMethods;
+  methods: SignInMethods;
   offered: readonly ProviderName[];
-  onAttachEmail(): void;
-  onAttachProvider(provider: ProviderName): Promise<unknown>;
 }
 
-export default function MethodsCard({
-  attached,
-  offered,
-  onAttachEmail,
-  onAttachProvider,
-}: Props): ReactElement {
-  const { account, actions, fields } = useStrings();
+export default function MethodsCard({ methods, offered }: Props): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const {
+    account: { methods: words },
+    actions,
+    fields,
+  } = useStrings();
+  const { attachProvider, detach } = useMethodChanges();
   const { attempt, busy, failure } = useAttempt();
+  const confirm = useConfirm();
 
-  function rowFor(
-    title: string,
-    isAttached: boolean,
-    attach: () => unknown,
-  ): ComponentProps<typeof ListRow> {
-    if (isAttached) return { title, trailing: <Badge title={account.methods.attached} /> };
-    const label = account.methods.attach(title);
-    return {
-      title,
-      tint: 'neutral',
-      control: (
-        <Button compact variant="tinted" title={actions.add} label={label} onPress={attach} />
-      ),
-    };
+  const listed: SignInMethod[] = ['email', ...offered];
+  const attached = listed.filter((method) =>
+    method === 'email' ? methods.email : methods.providers.includes(method),
+  );
+  const titleOf = (method: SignInMethod): string =>
+    method === 'email' ? fields.email : PROVIDER_TITLES[method];
+
+  async function add(method: SignInMethod): Promise<void> {
+    if (method === 'email') navigation.navigate('AttachEmail');
+    else if (!busy) await attempt(() => attachProvider(method));
+  }
+
+  async function remove(method: SignInMethod): Promise<void> {
+    const sure = await confirm({
+      title: words.detachQuestion(titleOf(method)),
+      message: words.remaining(attached.filter((other) => other !== method).map(titleOf)),
+      choices: [{ value: true, title: words.detach, variant: 'danger' }],
+    });
+    if (sure) await attempt(() => detach(method));
+  }
+
+  function controlOf(method: SignInMethod): ReactElement | undefined {
+    const name = titleOf(method);
+    if (!attached.includes(method)) {
+      return (
+        <Button
+          compact
+          variant="tinted"
+          title={actions.add}
+          label={words.attachOne(name)}
+          onPress={() => add(method)}
+        />
+      );
+    }
+    if (attached.length === 1) return undefined;
+    return (
+      <Button
+        compact
+        variant="secondary"
+        title={words.detach}
+        label={words.detachOne(name)}
+        onPress={() => remove(method)}
+      />
+    );
   }
 
   return (
     <>
       {failure ? <Banner tint="danger" message={failure} /> : null}
       <Card rows>
-        <ListRow
-          icon="mail-outline"
-          subtitle={attached.email}
-          {...rowFor(fields.email, Boolean(attached.email), onAttachEmail)}
-        />
-        {offered.map((provider) => (
+        {listed.map((method) => (
           <ListRow
-            key={provider}
-            icon={PROVIDER_ICONS[provider]}
-            {...rowFor(
-              PROVIDER_TITLES[provider],
-              attached.providers.includes(provider),
-              () => busy || attempt(() => onAttachProvider(provider)),
-            )}
+            key={method}
+            icon={METHOD_ICONS[method]}
+            title={titleOf(method)}
+            control={controlOf(method)}
+            {...(attached.includes(method)
+              ? { tint: 'good', subtitle: method === 'email' ? methods.email : words.attached }
+              : { tint: 'neutral' })}
           />
         ))}
       </Card>

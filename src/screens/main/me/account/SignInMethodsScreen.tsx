@@ -13,7 +13,7 @@ export default function SignInMethodsScreen({
 }: ScreenProps<'SignInMethods'>): ReactElement {
   const strings = useStrings();
   const words = strings.account.methods;
-  const { methods, attachProvider } = useSignInMethods();
+  const methods = useSignInMethods();
   const providers = useProviders();
   const error = methods.error ?? providers.error;
 
@@ -22,12 +22,7 @@ export default function SignInMethodsScreen({
       return (
         <>
           <Text tone="secondary">{words.lead}</Text>
-          <MethodsCard
-            attached={methods.data}
-            offered={providers.data}
-            onAttachEmail={() => navigation.navigate('AttachEmail')}
-            onAttachProvider={attachProvider}
-          />
+          <MethodsCard methods={methods.data} offered={providers.data} />
           <Card rows>
             <OtherPhonesRow />
           </Card>

@@ -2,26 +2,30 @@ import type { ReactElement } from 'react';
 import { ListRow, useConfirm } from '../../../../components/ui';
 import { useAccount, useStores } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
-import { wordOnlyHere } from '../../../../i18n/wordOnlyHere';
+import { useConfirmErase } from '../../../../hooks/useConfirmErase';
 import { describeCopy } from '../../../../store/copies';
 
 export default function SignOutRow(): ReactElement {
   const { session } = useStores();
   const account = useAccount();
-  const strings = useStrings();
-  const words = strings.account.signOut;
+  const words = useStrings().account.signOut;
   const confirm = useConfirm();
+  const confirmErase = useConfirmErase();
 
   async function signOut(): Promise<void> {
     const choice = await confirm({
       title: words.question,
-      message: `${words.kept}\n\n${wordOnlyHere(strings, await describeCopy(account))}`,
+      message: words.kept,
+      // In this order, a double tap on the first can't land on the next sheet's Erase.
       choices: [
-        { value: 'keep', title: words.title },
         { value: 'erase', title: words.andErase, variant: 'danger' },
+        { value: 'keep', title: words.title },
       ],
     });
-    if (choice) await session.signOut({ erase: choice === 'erase' });
+    if (!choice) return;
+    const erase = choice === 'erase';
+    if (erase && !(await confirmErase(await describeCopy(account)))) return;
+    await session.signOut({ erase });
   }
 
   return <ListRow icon="log-out-outline" title={words.title} onPress={signOut} />;

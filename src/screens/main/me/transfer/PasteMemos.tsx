@@ -13,13 +13,16 @@ export default function PasteMemos(): ReactElement {
 
   if (outcome && 'added' in outcome)
     return <Banner tint="good" message={words.added(outcome.added)} />;
+
+  const problem = outcome && words.problems[outcome.problem];
+  const keyIsAtFault = outcome?.problem === 'invalidKey' || outcome?.problem === 'wrongKey';
   return (
     <Card>
       <Text tone="secondary">{words.pasteLead}</Text>
       <TextField
         label={words.key}
         hint={words.pasteHint}
-        error={outcome && words.problems[outcome.problem]}
+        error={keyIsAtFault ? problem : undefined}
         icon="key-outline"
         keyboardType="ascii-capable"
         autoCapitalize="characters"
@@ -29,6 +32,7 @@ export default function PasteMemos(): ReactElement {
         onChangeText={setKey}
         onSubmitEditing={paste}
       />
+      {problem && !keyIsAtFault ? <Banner tint="danger" message={problem} /> : null}
       <Button icon="clipboard-outline" title={words.paste} busy={running} onPress={paste} />
     </Card>
   );
