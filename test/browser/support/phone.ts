@@ -109,6 +109,8 @@ export class Phone {
     await this.context.route(`${this.server.appUrl}/**`, (route) =>
       route.fulfill({ path: this.server.appFile(route.request().url()) }),
     );
+    // Chromium doesn't count a page served that way as local, and would keep it from the API.
+    await this.context.grantPermissions(['local-network-access']);
     await this.context.setOffline(true);
   }
 
