@@ -10,6 +10,8 @@ import type { Shelf } from './storage/shelf';
 
 export type Ledgers = { [K in Kind]: Ledger<RecordOf[K]> };
 
+export type Plan = (book: Book, now: number) => Edit[];
+
 export interface RefusedRecord {
   kind: Kind;
   id: string;
@@ -28,7 +30,7 @@ export interface NotebookState {
 /** An account's friends, shops, staff and encounters on this phone. */
 export interface Notebook extends Watchable<NotebookState> {
   /** Stores the edits that `plan` makes of the book as it then stands. Resolves once on disk. */
-  change(plan: (book: Book, now: number) => Edit[]): Promise<void>;
+  change(plan: Plan): Promise<void>;
   /** Runs `work` on the complete notebook, with nothing else writing to it. */
   exclusively<T>(work: (ledgers: Ledgers) => Promise<T> | T): Promise<T>;
   /** Reads staff and encounters, which the first screen doesn't wait for. */

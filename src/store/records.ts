@@ -3,13 +3,12 @@ import { deletionEdit, restoreEdits } from '../../domain/deletion';
 import { distinctionEdits } from '../../domain/duplicates';
 import { changedFields, meetingEdits, type Edit, type Meeting } from '../../domain/edits';
 import type { EncounterInput, FriendInput, ShopInput, StaffInput } from '../../domain/fields';
-import { friendMergeEdits, shopMergeEdits, type HasEnded } from '../../domain/merge';
+import { friendMergeEdits, joinMemos, shopMergeEdits, type HasEnded } from '../../domain/merge';
 import { overridePublished } from '../../domain/published';
 import type { Kind, MergeKind } from '../../domain/records';
-import type { Book } from '../../domain/book/book';
 import type { Random } from '../device/random';
 import type { HiddenMemos } from './hiddenMemos';
-import type { Notebook } from './notebook';
+import type { Notebook, Plan } from './notebook';
 
 /** What a form hands over. Its `id` is fixed when it opens, so saving twice makes one record. */
 export interface Submission<Input> {
@@ -25,7 +24,7 @@ export interface MergeChoice<Input> {
   targetId: string;
   sourceId: string;
   values: Input;
-  /** Left out unless the user trimmed it: hidden memos are joined on reading. */
+  /** Left out unless the user trimmed it. */
   hiddenMemo?: string;
 }
 
@@ -73,11 +72,7 @@ function pairOf<T extends { id: string }>(
 
 export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs): Records {
   /** The record goes first, so that a hidden memo never exists without one. */
-  async function save(
-    id: string,
-    hiddenMemo: string | undefined,
-    plan: (book: Book, now: number) => Edit[],
-  ): Promise<void> {
+  async function save(id: string, hiddenMemo: string | undefined, plan: Plan): Promise<void> {
     await notebook.change((book, now) =>
       plan(book, now).filter(({ patch }) => Object.keys(patch).length > 0),
     );
@@ -92,6 +87,18 @@ export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs
         { kind, id, patch: edited(submission, tables.records[kind], id) } as Edit,
       ]);
     };
+
+  /** Hidden memos are joined on reading, so this writes one only if that would give another text. */
+  function merge(
+    { targetId, sourceId, hiddenMemo }: MergeChoice<unknown>,
+    plan: Plan,
+  ): Promise<void> {
+    return save(
+      targetId,
+      hiddenMemo ?? joinMemos([targetId, sourceId].map(hiddenMemos.read)),
+      plan,
+    );
+  }
 
   return {
     saveFriend(submission, meeting) {
@@ -122,12 +129,12 @@ export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs
     tellApart: (kind, ids, distinct) =>
       notebook.change((book) => distinctionEdits(book, kind, ids, distinct)),
     mergeFriends: (choice) =>
-      save(choice.targetId, choice.hiddenMemo, (book, now) => {
+      merge(choice, (book, now) => {
         const [target, source] = pairOf(book.person, choice);
         return friendMergeEdits(target.friend, source.friend, choice.values, hasEnded, now);
       }),
     mergeShops: (choice) =>
-      save(choice.targetId, choice.hiddenMemo, (book, now) =>
+      merge(choice, (book, now) =>
         shopMergeEdits(...pairOf(book.shop, choice), choice.values, now),
       ),
   };

@@ -69,7 +69,7 @@ async function requireNoOrphans({ phone, secrets, account }: Handset) {
     );
     assert.deepEqual(seen, expected, `${kind} are orphaned`);
   }
-  const readable = [...shown.friends, ...shown.shops, ...shown.staff]
+  const readable = [...shown.friends, ...shown.shops, ...records.staff.values()]
     .map(({ id }) => phone.account.hiddenMemos.read(id))
     .join();
   for (const secret of secrets.get(account)!)

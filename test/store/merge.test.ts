@@ -97,6 +97,9 @@ test('a friend merged by mistake is restored with their own encounters and hidde
     ['Xの秘密', 1],
     ['書き直した', 1],
   ]);
+
+  await mergeFriends(one, x, y);
+  expect(hiddenMemos.read(y)).toBe('書き直した\nXの秘密');
 });
 
 test.each([
