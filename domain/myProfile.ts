@@ -25,8 +25,8 @@ export const myProfileSchema = z.object({
   /** Values and switches that were changed here and have yet to reach the server. */
   unsentValues: traitListSchema,
   unsentSwitches: traitListSchema,
-  /** Switches in an update to `version` that got no answer, and so may have arrived. */
-  maybeSent: traitListSchema,
+  /** Set while an update to `version` is unanswered, and so may yet arrive: the switches in it. */
+  maybeSent: traitListSchema.optional(),
 });
 export type MyProfile = z.infer<typeof myProfileSchema>;
 
@@ -35,7 +35,6 @@ export const NEW_PROFILE: MyProfile = {
   visibleFields: [...DEFAULT_VISIBLE_FIELDS],
   unsentValues: [],
   unsentSwitches: [],
-  maybeSent: [],
 };
 
 export function traitsOf({ values }: MyProfile): Traits {
@@ -80,7 +79,7 @@ export function withSwitch(profile: MyProfile, field: Trait, visible: boolean): 
     unsentSwitches: TRAITS.filter(
       (trait) => trait === field || profile.unsentSwitches.includes(trait),
     ),
-    maybeSent: profile.maybeSent.filter((trait) => trait !== field),
+    maybeSent: profile.maybeSent?.filter((trait) => trait !== field),
   };
 }
 
@@ -94,7 +93,7 @@ export function rebase(mine: MyProfile, server: OwnProfile): MyProfile {
   // A "show" that may have arrived isn't repeated, or it would undo a later "hide" elsewhere.
   const unsentSwitches = TRAITS.filter((trait) =>
     showsHere(trait)
-      ? mine.unsentSwitches.includes(trait) && !(moved && mine.maybeSent.includes(trait))
+      ? mine.unsentSwitches.includes(trait) && !(moved && mine.maybeSent?.includes(trait))
       : mine.unsentSwitches.includes(trait) || wentBack,
   );
   const visibleFields = TRAITS.filter((trait) =>
@@ -113,7 +112,7 @@ export function rebase(mine: MyProfile, server: OwnProfile): MyProfile {
     version: server.updatedAt,
     unsentValues,
     unsentSwitches,
-    maybeSent: moved ? [] : mine.maybeSent,
+    maybeSent: moved ? undefined : mine.maybeSent,
   };
 }
 
@@ -136,7 +135,10 @@ export function updateFor(mine: MyProfile, server: OwnProfile): ProfileUpdate | 
     [visibleFields, values],
     [theirFields, visibleValues(server, theirFields)],
   );
-  return same ? undefined : { ...values, visibleFields, updatedAt: server.updatedAt };
+  // Sending even the same values raises the version, after which an unanswered update is refused.
+  return same && !mine.maybeSent
+    ? undefined
+    : { ...values, visibleFields, updatedAt: server.updatedAt };
 }
 
 /** After the server has taken `sent`. Whatever was changed again meanwhile is still unsent. */
@@ -148,5 +150,5 @@ export function acknowledge(mine: MyProfile, sent: MyProfile, server: OwnProfile
     const shows = mine.visibleFields.includes(trait);
     return shows !== sent.visibleFields.includes(trait) || (!shows && unsentValues.includes(trait));
   });
-  return rebase({ ...mine, unsentValues, unsentSwitches, maybeSent: [] }, server);
+  return rebase({ ...mine, unsentValues, unsentSwitches, maybeSent: undefined }, server);
 }

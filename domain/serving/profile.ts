@@ -1,6 +1,5 @@
 import { TRAITS, type Trait, type Traits } from '../fields';
 import { DEFAULT_VISIBLE_FIELDS, visibleValues } from '../publicProfile';
-import { sameValue } from '../text';
 import type { OwnProfile, ProfileUpdate, PublicProfile } from '../wire/profile';
 
 /** A profile as the server keeps it. `traits` holds visible values only. */
@@ -36,7 +35,8 @@ export function asOwn(profile: StoredProfile): OwnProfile {
 
 /**
  * The profile after an update, or nothing if the update was based on another version. `updatedAt`
- * names the version, so each change raises it whatever the clock says, and only a change does.
+ * names the version, so each update raises it whatever the clock says. One that changes nothing does
+ * too: that is how a phone withdraws an earlier update that may still be on its way.
  */
 export function applyUpdate(
   profile: StoredProfile,
@@ -46,7 +46,6 @@ export function applyUpdate(
   if (update.updatedAt !== profile.updatedAt.toISOString()) return undefined;
   const visibleFields = TRAITS.filter((trait) => update.visibleFields.includes(trait));
   const traits = visibleValues(update, visibleFields);
-  if (sameValue([visibleFields, traits], [profile.visibleFields, profile.traits])) return profile;
   const updatedAt = new Date(Math.max(now, profile.updatedAt.getTime() + 1));
   return { ...profile, visibleFields, traits, updatedAt };
 }

@@ -45,10 +45,10 @@ export async function openProfile({ shelf, online, onEdited }: Needs): Promise<P
 
   async function sync(triesLeft: number): Promise<void> {
     const server = await online((api) => api.profile.get());
-    const sent = await update((mine) => {
-      const rebased = rebase(mine, server);
-      return { ...rebased, maybeSent: rebased.unsentSwitches };
-    });
+    await receive(server);
+    const sent = await update((mine) =>
+      updateFor(mine, server) ? { maybeSent: mine.unsentSwitches } : {},
+    );
     const change = updateFor(sent, server);
     try {
       const taken = change ? await online((api) => api.profile.put(change)) : server;

@@ -97,6 +97,22 @@ test('a "show" whose reply was lost doesn’t undo a later "hide" on another pho
   expect(await tablesHolding(server.db, '競艇')).toEqual([]);
 });
 
+test('a "show" that reaches the server after it was switched off again publishes nothing', async () => {
+  const a = await signedInPhone(server);
+  let deliverLate = async () => ({ status: 0 });
+  a.network = ({ method }, deliver) => {
+    deliverLate = deliver;
+    return method === 'PUT' ? Promise.reject(new Error('Timed out')) : deliver();
+  };
+  await expect(publish(a, { hobbies: ['競輪'] })).rejects.toThrow('offline');
+  a.network = GOOD_SIGNAL;
+  await a.account.profile.setVisible('hobbies', false);
+  await a.sync();
+
+  expect((await deliverLate()).status).toBe(409);
+  expect(await tablesHolding(server.db, '競輪')).toEqual([]);
+});
+
 test('showing a field on a phone that lacks it neither blanks nor publishes another phone’s private value', async () => {
   const [a1, a2] = await twoPhones();
   await editProfile(a1, { hobbies: ['写経'] });
