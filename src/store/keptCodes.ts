@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daySchema, idSchema } from '../../domain/fields';
 import type { ShareCode } from '../../domain/shareCode';
 import { shareIdSchema } from '../../domain/wire/profile';
+import { failureKind } from '../api/failure';
 import type { Codes, Found } from './codes';
 import type { Watchable } from './storage/document';
 import type { Shelf } from './storage/shelf';
@@ -41,6 +42,11 @@ function outcomeOf(found: Found): Partial<KeptCode> {
   return { status: found.kind === 'nothing' ? 'notFound' : 'ready' };
 }
 
+/** Too many wrong IDs is no fault of the sync's. The codes wait for a later one. */
+function unlessRateLimited(error: unknown): undefined {
+  if (failureKind(error) !== 'rateLimited') throw error;
+}
+
 export async function openKeptCodes({ shelf, tonight, lookUp }: Needs): Promise<KeptCodes> {
   const schema = z.object({ codes: z.array(keptCodeSchema) });
   const { update, ...state } = await shelf.document('keptCodes', schema, { codes: [] });
@@ -63,7 +69,8 @@ export async function openKeptCodes({ shelf, tonight, lookUp }: Needs): Promise<
     hasWaiting: () => waiting().length > 0,
     async lookUpWaiting() {
       for (const code of waiting()) {
-        const outcome = outcomeOf(await lookUp(code));
+        const outcome = await lookUp(code).then(outcomeOf, unlessRateLimited);
+        if (!outcome) return;
         await change((codes) =>
           codes.map((kept) => (kept.shareId === code.shareId ? { ...kept, ...outcome } : kept)),
         );

@@ -4,8 +4,7 @@ import { plural } from './plural';
 
 export const merge = {
   title: 'Merge',
-  kinds: { friends: 'People', shops: 'Shops' },
-  encounters: (count: number): string => plural(count, 'encounter'),
+  encounters: (count: number): string => (count ? plural(count, 'encounter') : 'No encounters'),
   staff: (count: number): string => `${count} staff`,
   target: {
     question: (name: string): string => `Which is the same as ${name}?`,
@@ -28,7 +27,8 @@ export const merge = {
   linkKept: 'link kept',
   noHiddenMemo: 'Neither has one.',
   trim: {
-    chips: (over: number): string => `Together they pass ${LIMITS.chips}. Remove ${over} to merge.`,
+    chips: (over: number): string =>
+      `Up to ${LIMITS.chips} can be kept. Tap ${over} more to leave out.`,
     text: (over: number): string =>
       `Together they are too long. Cut ${plural(over, 'character')} to merge.`,
     locked: 'Too long together. Open it to trim.',
@@ -53,7 +53,7 @@ export const merge = {
     count: (count: number): string => (count ? `${plural(count, 'pair')} to check` : 'None found'),
     likeness: {
       link: 'Same Najimi user',
-      name: 'Same name',
+      name: 'Matching names',
       phone: 'Same phone number',
       place: 'Same place',
       position: 'Same place',

@@ -6,17 +6,16 @@ const figure = (count: number): string => count.toLocaleString('ja');
 
 export const merge: Strings['merge'] = {
   title: '統合',
-  kinds: { friends: '飲み友', shops: 'お店' },
-  encounters: (count) => `会った記録${figure(count)}件`,
+  encounters: (count) => (count ? `会った記録${figure(count)}件` : '会った記録なし'),
   staff: (count) => `スタッフ${count}人`,
   target: {
     question: (name) => `「${name}」の統合先を選んでください`,
     search: { friends: '飲み友を検索', shops: 'お店を検索' },
-    likely: '同じかもしれません',
+    likely: '重複の候補',
     others: { friends: 'ほかの飲み友', shops: 'ほかのお店' },
     noMatch: { title: '見つかりません', message: '文字を減らすか、別の表記でお試しください。' },
     alone: {
-      title: '統合できる相手がありません',
+      title: '統合先がありません',
       message: '同じ人やお店を2回登録してしまったときに、1つにまとめられます。',
     },
   },
@@ -30,7 +29,7 @@ export const merge: Strings['merge'] = {
   linkKept: '連携は継続',
   noHiddenMemo: 'どちらにも秘密メモはありません。',
   trim: {
-    chips: (over) => `合わせると${LIMITS.chips}個を超えます。あと${over}個減らしてください。`,
+    chips: (over) => `残せるのは${LIMITS.chips}個までです。タップしてあと${over}個外してください。`,
     text: (over) => `合わせると上限を超えます。あと${figure(over)}文字減らしてください。`,
     locked: '合わせると上限を超えます。開いて短くしてください。',
     first: (fields) => `上限を超えています：${fields}`,
@@ -52,14 +51,14 @@ export const merge: Strings['merge'] = {
     subtitle: '自動で統合されることはありません',
     count: (count) => (count ? `${figure(count)}組あります` : 'ありません'),
     likeness: {
-      link: '連携先が同じ',
-      name: '名前が同じ',
-      phone: '電話番号が同じ',
-      place: '場所が同じ',
-      position: '場所が同じ',
+      link: '連携先が一致',
+      name: '名前が一致',
+      phone: '電話番号が一致',
+      place: '場所が一致',
+      position: '場所が一致',
     },
     merge: '統合する',
-    distinct: '別々にする',
+    distinct: '別々のまま',
     about: (action, a, b) => `${action}：${a}と${b}`,
     keptApart: '別々のままにしました',
     empty: {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { textLength } from '../../../../domain/text';
-import { sizes, space } from '../../../theme';
+import { maxTextScales, presets, sizes, space } from '../../../theme';
 import type { IconName } from '../text/Icon';
 import Field, { type FieldProps } from './Field';
 import Frame from './Frame';
@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextEntryProps, 'style'
   /** Shows a counter near the limit. Typing past it is allowed; saving reports it. */
   limit?: number;
   icon?: IconName;
+  /** Large and spaced, for a code that is checked character by character. */
+  code?: boolean;
   /** A bare `IconButton` at the end of the box. */
   trailing?: ReactNode;
 }
@@ -21,6 +23,7 @@ export default function TextField({
   error,
   limit,
   icon,
+  code,
   trailing,
   onFocusChange,
   ...entry
@@ -37,7 +40,8 @@ export default function TextField({
             setFocused(now);
             onFocusChange?.(now);
           }}
-          style={entry.multiline && styles.multiline}
+          maxFontSizeMultiplier={code ? maxTextScales.code : undefined}
+          style={[entry.multiline && styles.multiline, code && styles.code]}
           {...entry}
         />
         {trailing}
@@ -47,6 +51,7 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
+  code: { ...presets.en.code, lineHeight: undefined, minHeight: sizes.row },
   multiline: {
     minHeight: 2 * sizes.control,
     maxHeight: 4 * sizes.control,

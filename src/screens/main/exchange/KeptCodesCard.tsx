@@ -9,6 +9,7 @@ import { useBook } from '../../../hooks/useBook';
 import { useTonight } from '../../../hooks/useTonight';
 import type { StackNavigation } from '../../../navigation/types';
 import type { KeptCode } from '../../../store/keptCodes';
+import { dotted } from '../people/dotted';
 
 const MARKS = {
   waiting: { icon: 'cloud-offline-outline', tint: 'neutral' },
@@ -31,8 +32,7 @@ export default function KeptCodesCard(): ReactElement | null {
   function occasionOf({ night, shopId }: KeptCode): string {
     const when =
       night === tonight.night ? exchange.addedYou.when.tonight : dates.day(night, tonight.night);
-    const shop = shopId && book.shop(shopId);
-    return shop ? `${when} · ${shop.name}` : when;
+    return dotted(when, shopId && book.shop(shopId)?.name);
   }
 
   async function discard({ shareId, status }: KeptCode): Promise<void> {

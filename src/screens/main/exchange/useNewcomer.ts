@@ -10,6 +10,7 @@ import { useStrings } from '../../../context/LanguageContext';
 import { useEndExchange } from '../../../hooks/useEndExchange';
 import { useTonight } from '../../../hooks/useTonight';
 import type { StackNavigation } from '../../../navigation/types';
+import { dotted } from '../people/dotted';
 import { useLookAlikes } from './preview/useLookAlikes';
 
 interface Newcomer {
@@ -28,7 +29,11 @@ interface Newcomer {
 
 /** Someone under "Added you", and what can be done about them. */
 export function useNewcomer(profile: LinkedProfile): Newcomer {
-  const { dates, exchange } = useStrings();
+  const {
+    dates,
+    exchange,
+    profile: { noNickname },
+  } = useStrings();
   const words = exchange.addedYou;
   const navigation = useNavigation<StackNavigation>();
   const { links } = useAccount();
@@ -45,8 +50,8 @@ export function useNewcomer(profile: LinkedProfile): Newcomer {
   const preview = (): void => navigation.navigate('AddedYou', { profileId: id });
 
   return {
-    name: nickname || words.nameless,
-    occasion: shop ? `${when} · ${shop.name}` : when,
+    name: nickname || noNickname,
+    occasion: dotted(when, shop?.name),
     night,
     meeting,
     lookAlikes: useLookAlikes(profile),

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { isBlank } from '../../../../domain/text';
 import { Card, Field, Text } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
+import { dotted } from '../people/dotted';
 import JoinedValue from './JoinedValue';
-import type { AnyPairing } from './pairing';
+import type { Pairing } from './pairing';
 import type { Joined } from './useMergeChoices';
 import { SINGLE_FIELDS, wordField } from './wordField';
 
 interface Props {
-  pairing: AnyPairing;
+  pairing: Pairing;
   joined: Joined[];
 }
 
@@ -42,7 +43,7 @@ export default function CombinedCard({ pairing, joined }: Props): ReactElement {
           <JoinedValue key={one.field} {...one} />
         ))}
       <Text preset="small" tone="secondary">
-        {carried.filter(Boolean).join(' · ')}
+        {dotted(...carried)}
       </Text>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RadioGroup } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
-import type { Conflict } from './useMergeChoices';
+import type { Conflict } from './pairing';
 import { wordField } from './wordField';
 
 interface Props {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { LIMITS, type ChipTrait } from '../../../../domain/fields';
+import { LIMITS } from '../../../../domain/fields';
 import { CHIP_TINTS } from '../../../components/chipTints';
-import { ChipInput, ChipList, Field, Text, TextField } from '../../../components/ui';
+import { ChipList, Field, Text, TextField } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
+import ChipTrimmer from './ChipTrimmer';
 import type { Joined } from './useMergeChoices';
 
 /** Both records' chips or memos as one. Past the limit, it is the user who trims them. */
@@ -17,13 +18,13 @@ export default function JoinedValue({
   const { fields, merge } = useStrings();
   const label = fields[field];
 
-  if (!Array.isArray(value)) {
+  if (field === 'memo' || field === 'hiddenMemo') {
     return editable ? (
       <TextField
         multiline
         label={label}
         limit={LIMITS.memo}
-        value={value}
+        value={String(value)}
         error={excess > 0 ? merge.trim.text(excess) : undefined}
         onChangeText={onChange}
       />
@@ -34,19 +35,19 @@ export default function JoinedValue({
     );
   }
 
-  const tint = CHIP_TINTS[field as ChipTrait];
-  return editable ? (
-    <ChipInput
+  const kept = [value].flat();
+  return (
+    <Field
       label={label}
-      tint={tint}
-      value={value}
-      suggestions={[whole].flat()}
+      count={kept.length}
+      limit={LIMITS.chips}
       error={excess > 0 ? merge.trim.chips(excess) : undefined}
-      onChange={onChange}
-    />
-  ) : (
-    <Field label={label}>
-      <ChipList chips={value} tint={tint} />
+    >
+      {editable ? (
+        <ChipTrimmer chips={[whole].flat()} kept={kept} onChange={onChange} />
+      ) : (
+        <ChipList chips={kept} tint={CHIP_TINTS[field]} />
+      )}
     </Field>
   );
 }

@@ -8,11 +8,11 @@ import CombinedCard from './CombinedCard';
 import ConflictChoice from './ConflictChoice';
 import JoinedValue from './JoinedValue';
 import MergeSides from './MergeSides';
-import type { AnyPairing } from './pairing';
+import type { Pairing } from './pairing';
 import { useMergeChoices } from './useMergeChoices';
 
 interface Props {
-  pairing: AnyPairing;
+  pairing: Pairing;
   onSwap?(): void;
   onMerged(): unknown;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Avatar, Badge, Columns, Inline, Stack, Text } from '../../../components/ui';
+import { Avatar, Badge, Columns, Stack, Text } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import type { Side } from './pairing';
 
@@ -19,16 +19,15 @@ export default function MergeSides({ target, source }: Props): ReactElement {
           <Text preset="strong" centered numberOfLines={1}>
             {side.name}
           </Text>
-          <Inline gap="xs" centered>
-            {side === target ? (
-              <Badge tint="accent" title={words.stays} />
-            ) : (
-              <Badge tint="neutral" title={words.mergedIn} />
-            )}
-            <Text preset="caption" tone="faint" centered>
-              {side.id ? words.encounters(side.encounters) : exchange.preview.sharedShop}
-            </Text>
-          </Inline>
+
+          {side === target ? (
+            <Badge tint="accent" title={words.stays} />
+          ) : (
+            <Badge tint="neutral" title={words.mergedIn} />
+          )}
+          <Text preset="caption" tone="faint" centered>
+            {side.id ? words.encounters(side.encounters) : exchange.preview.sharedShop}
+          </Text>
         </Stack>
       ))}
     </Columns>

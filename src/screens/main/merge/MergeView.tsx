@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Button, ErrorState, Header, Screen } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import MergeForm from './MergeForm';
-import type { AnyPairing, Obstacle } from './pairing';
+import type { Pairing, Obstacle } from './pairing';
 
 interface Props {
-  pairing: AnyPairing | Obstacle;
+  pairing: Pairing | Obstacle;
   onSwap?(): void;
   /** Takes the screen off its stack. */
   onMerged(): unknown;
@@ -17,7 +17,7 @@ export default function MergeView({ pairing: live, ...form }: Props): ReactEleme
   const { actions, merge: words } = useStrings();
   const navigation = useNavigation();
   // Merging ends the pair, which must go on showing while the screen slides away.
-  const [held, setHeld] = useState<AnyPairing>();
+  const [held, setHeld] = useState<Pairing>();
   const pairing = held ?? live;
 
   if (typeof pairing === 'string') {
@@ -31,7 +31,7 @@ export default function MergeView({ pairing: live, ...form }: Props): ReactEleme
     );
   }
 
-  const merge: AnyPairing['merge'] = async (values, hiddenMemo) => {
+  const merge: Pairing['merge'] = async (values, hiddenMemo) => {
     setHeld(pairing);
     try {
       await pairing.merge(values, hiddenMemo);

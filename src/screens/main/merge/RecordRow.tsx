@@ -5,6 +5,8 @@ import { ListRow } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
 import { useTonight } from '../../../hooks/useTonight';
+import { dotted } from '../people/dotted';
+import { useSynced } from '../people/useSynced';
 
 export type Mergeable = Person | Shop;
 
@@ -17,13 +19,13 @@ interface Props extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'chevro
 
 /** A friend or a shop, with what tells namesakes apart. */
 export default function RecordRow({ record, ...row }: Props): ReactElement {
-  const { dates } = useStrings();
+  const { dates, people } = useStrings();
   const book = useBook();
+  const synced = useSynced('friend' in record ? record.friend : undefined);
   const { night } = useTonight();
-  const line = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
   if (!('friend' in record)) {
-    const subtitle = line(record.address, record.phone) || record.reading;
+    const subtitle = dotted(record.address, record.phone) || record.reading;
     return <ListRow {...row} clipped icon="beer-outline" title={record.name} subtitle={subtitle} />;
   }
   const [latest] = book.visitsOf(record.id);
@@ -33,8 +35,9 @@ export default function RecordRow({ record, ...row }: Props): ReactElement {
       clipped
       avatar={record.nickname}
       title={record.nickname}
-      subtitle={line(record.appearance, ...record.drinks) || record.reading}
-      detail={latest && line(dates.day(latest.encounter.date, night), latest.shop?.name)}
+      badge={synced ? people.synced : undefined}
+      subtitle={dotted(record.appearance, ...record.drinks) || record.reading}
+      detail={latest && dotted(dates.day(latest.encounter.date, night), latest.shop?.name)}
     />
   );
 }

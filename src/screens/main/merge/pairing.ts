@@ -4,7 +4,7 @@ import {
   linksDiffer,
   planFriendMerge,
   planShopMerge,
-  type MergePlan,
+  type MergeOption,
 } from '../../../../domain/merge';
 import type { Shop } from '../../../../domain/records';
 import type { Account } from '../../../store/account';
@@ -18,17 +18,23 @@ export interface Side {
   staff: number;
 }
 
+export type Values = Partial<FriendInput & ShopInput>;
+
+export interface Conflict {
+  field: keyof Values;
+  options: { side: MergeOption<Values>['side']; values: Values }[];
+}
+
 /** Everything that the Merge screen shows of two records, and the way to make them one. */
-export interface Pairing<Input> {
+export interface Pairing<Input = Values> {
   target: Side;
   source: Side;
-  plan: MergePlan<Input>;
+  plan: { values: Values; conflicts: Conflict[] };
   linked: boolean;
   /** `hiddenMemo` is given only if the user trimmed it. */
   merge(values: Input, hiddenMemo: string | undefined): Promise<void>;
 }
 
-export type AnyPairing = Pairing<Partial<FriendInput & ShopInput>>;
 export type Obstacle = 'gone' | 'twoLinks';
 type Ids = MergeParams['Merge'];
 
@@ -76,6 +82,6 @@ function pairShops({ records }: Account, book: Book, ids: Ids): Pairing<ShopInpu
   };
 }
 
-export function pairUp(account: Account, book: Book, ids: Ids): AnyPairing | Obstacle {
+export function pairUp(account: Account, book: Book, ids: Ids): Pairing | Obstacle {
   return ids.kind === 'friends' ? pairFriends(account, book, ids) : pairShops(account, book, ids);
 }

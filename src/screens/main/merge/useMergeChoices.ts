@@ -3,10 +3,7 @@ import { CHIP_TRAITS, LIMITS } from '../../../../domain/fields';
 import { joinMemos } from '../../../../domain/merge';
 import { sameValue, textLength } from '../../../../domain/text';
 import { useAccount } from '../../../context/AppContext';
-import type { AnyPairing } from './pairing';
-
-type Values = AnyPairing['plan']['values'];
-export type Conflict = AnyPairing['plan']['conflicts'][number];
+import type { Conflict, Pairing, Values } from './pairing';
 
 const JOINED_FIELDS = [...CHIP_TRAITS, 'memo', 'hiddenMemo'] as const;
 export type JoinedField = (typeof JOINED_FIELDS)[number];
@@ -41,7 +38,7 @@ function excessOf(value: Contents): number {
 }
 
 /** What the user has chosen and trimmed, over a plan that a sync may change at any moment. */
-export function useMergeChoices({ plan, target, source }: AnyPairing): MergeChoices {
+export function useMergeChoices({ plan, target, source }: Pairing): MergeChoices {
   const { hiddenMemos } = useAccount();
   const [chosen, setChosen] = useState<Values>({});
   const [trims, setTrims] = useState<{ [F in JoinedField]?: { from: Contents; to: Contents } }>({});

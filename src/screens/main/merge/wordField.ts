@@ -1,8 +1,6 @@
 import type { Strings } from '../../../i18n';
 import { wordTrait } from '../../../i18n/wordTrait';
-import type { AnyPairing } from './pairing';
-
-type Values = AnyPairing['plan']['values'];
+import type { Values } from './pairing';
 
 /** The fields of which a merge keeps one value. */
 export const SINGLE_FIELDS = [

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Traits } from '../../../../domain/fields';
 import TraitsView from '../../../components/TraitsView';
-import { Avatar, Card, Stack, Text } from '../../../components/ui';
+import { Avatar, Card, Text } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
+import { space } from '../../../theme';
 
 interface Props {
   traits: Partial<Traits>;
@@ -14,18 +16,26 @@ export default function ProfileCard({ traits }: Props): ReactElement {
   const { nickname, reading } = traits;
   return (
     <Card>
-      <Stack gap="xs" centered>
+      <View style={styles.face}>
         <Avatar size="large" name={nickname || reading || ''} />
-        <Text preset={nickname ? 'name' : 'lead'} tone={nickname ? 'main' : 'faint'} centered>
-          {nickname || words.noNickname}
-        </Text>
-        {reading ? (
-          <Text preset="small" tone="secondary" centered>
-            {reading}
+        <View style={styles.names}>
+          <Text preset={nickname ? 'name' : 'lead'} tone={nickname ? 'main' : 'faint'}>
+            {nickname || words.noNickname}
           </Text>
-        ) : null}
-      </Stack>
+          {reading ? (
+            <Text preset="small" tone="secondary">
+              {reading}
+            </Text>
+          ) : null}
+        </View>
+      </View>
       <TraitsView traits={traits} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // A name too long to stand beside the portrait goes beneath it.
+  face: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  names: { flexShrink: 1 },
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { formatShareId } from '../../../../../domain/shareCode';
 import { failureKind } from '../../../../api/failure';
-import { Banner, Button, ErrorState, LoadingState } from '../../../../components/ui';
+import { Banner, Button, Columns, ErrorState, LoadingState } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
@@ -47,8 +47,19 @@ export default function CodePreviewScreen({
 
   const offline = failureKind(error) === 'offline';
   const done = <Button title={strings.actions.done} onPress={() => navigation.popToTop()} />;
+  const { scan, enterId } = strings.exchange.tiles;
+  const again = (
+    <Columns gap="sm">
+      <Button variant="secondary" title={scan.title} onPress={() => navigation.popTo('Scan')} />
+      <Button
+        variant="secondary"
+        title={enterId.title}
+        onPress={() => navigation.popTo('EnterId')}
+      />
+    </Columns>
+  );
   return (
-    <PreviewPage subtitle={subtitle} footer={(found || error) && done}>
+    <PreviewPage subtitle={subtitle} footer={found ? again : error && done}>
       {found && <ErrorState icon={ICONS[found.kind]} {...words[found.kind]} />}
       {error && (
         <ErrorState

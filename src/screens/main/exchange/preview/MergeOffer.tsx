@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import type { MergeKind } from '../../../../../domain/records';
 import { Button, Card, ListRow, Rows } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
+import { useBook } from '../../../../hooks/useBook';
 import RecordRow, { nameOf, type Mergeable } from '../../merge/RecordRow';
 import ExistingPicker from './ExistingPicker';
 
@@ -14,11 +15,13 @@ interface Props {
 }
 
 /** "Merge into existing": the likely duplicates by name, and any other record through a search. */
-export default function MergeOffer(offer: Props): ReactElement {
+export default function MergeOffer(offer: Props): ReactElement | null {
   const words = useStrings().exchange.preview;
   const { kind, likely, onPick } = offer;
   const [picking, setPicking] = useState(false);
   const search = (): void => setPicking(true);
+  const book = useBook();
+  if ((kind === 'friends' ? book.people() : book.shops()).length === 0) return null;
 
   return (
     <>

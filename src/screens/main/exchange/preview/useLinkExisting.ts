@@ -5,7 +5,7 @@ import { nameOf, type Mergeable } from '../../merge/RecordRow';
 
 /** "Merge into existing" for a profile: says what it does, or why it can't, before `link` runs. */
 export function useLinkExisting(
-  link: (intoId: string) => Promise<unknown>,
+  link: (intoId: string) => Promise<string | boolean>,
 ): (person: Mergeable) => Promise<void> {
   const { actions, exchange, merge } = useStrings();
   const { links } = useAccount();
@@ -25,7 +25,6 @@ export function useLinkExisting(
           },
     );
     if (!agreed) return;
-    await link(person.id);
-    toast(merge.merged(name));
+    if (await link(person.id)) toast(merge.merged(name));
   };
 }

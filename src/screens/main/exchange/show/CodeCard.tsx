@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatShareId } from '../../../../../domain/shareCode';
-import { Button, Card, Text, useToast } from '../../../../components/ui';
+import { Avatar, Button, Card, Stack, Text, useToast } from '../../../../components/ui';
 import { useServices } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 
 interface Props {
   shareId: string;
-  name: string;
+  name: string | undefined;
   hint: string;
   /** A `QrView`. Without one, copying the ID is the screen's main action. */
   children?: ReactNode;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A code as it is held out to someone, and the button that copies its ID. */
 export default function CodeCard({ shareId, name, hint, children }: Props): ReactElement {
-  const words = useStrings().exchange;
+  const { exchange: words, profile } = useStrings();
   const { system } = useServices();
   const toast = useToast();
 
@@ -27,9 +27,14 @@ export default function CodeCard({ shareId, name, hint, children }: Props): Reac
   return (
     <>
       <Card>
+        {!children && (
+          <Stack centered>
+            <Avatar size="large" name={name ?? ''} />
+          </Stack>
+        )}
         <View>
           <Text preset="name" centered numberOfLines={2}>
-            {name}
+            {name ?? profile.noNickname}
           </Text>
           <Text preset="small" tone="secondary" centered>
             {hint}

@@ -38,7 +38,7 @@ export default function MyCode({ title, hint, label, children }: Props): ReactEl
       footer={arrival && <Arrival key={arrival.id} profile={arrival} />}
     >
       {shareId ? (
-        <CodeCard shareId={shareId} name={shown.nickname ?? profile.noNickname} hint={hint}>
+        <CodeCard shareId={shareId} name={shown.nickname} hint={hint}>
           {label && <QrView value={qrText('profile', shareId)} label={label} />}
         </CodeCard>
       ) : (

@@ -42,7 +42,8 @@ export default function IdEntry({ children }: Props): ReactElement {
       {children}
       <TextField
         label={exchange.id}
-        icon="keypad-outline"
+        code
+        placeholder={words.placeholder}
         hint={words.hint}
         error={typed === refused ? words.invalid : undefined}
         value={typed}
