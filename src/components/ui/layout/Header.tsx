@@ -11,6 +11,8 @@ interface Props {
   title: string;
   /** The title is something the user typed, such as a nickname. */
   typed?: boolean;
+  /** Puts a long title beneath the buttons, where it has the whole width and is never cut. */
+  wide?: boolean;
   eyebrow?: string;
   subtitle?: string;
   /** A large `Avatar`. The titles are then centred beneath it. */
@@ -24,6 +26,7 @@ interface Props {
 export default function Header({
   title,
   typed,
+  wide,
   eyebrow,
   subtitle,
   portrait,
@@ -34,6 +37,7 @@ export default function Header({
   const strings = useStrings();
   const { top } = useSafeAreaInsets();
   const centered = Boolean(portrait);
+  const beneath = centered || wide;
   const titles = (
     <View>
       {eyebrow ? (
@@ -45,7 +49,7 @@ export default function Header({
         role="heading"
         preset={typed ? 'name' : 'title'}
         centered={centered}
-        numberOfLines={centered ? undefined : 3}
+        numberOfLines={beneath ? undefined : 3}
       >
         {title}
       </Text>
@@ -54,7 +58,7 @@ export default function Header({
           preset="small"
           tone="secondary"
           centered={centered}
-          numberOfLines={centered ? undefined : 2}
+          numberOfLines={beneath ? undefined : 2}
         >
           {subtitle}
         </Text>
@@ -68,10 +72,10 @@ export default function Header({
       <View style={[styles.bar, centered && styles.portraitBar]}>
         {centered && <View style={styles.portrait}>{portrait}</View>}
         {onBack && <IconButton icon="chevron-back" label={strings.actions.back} onPress={onBack} />}
-        <View style={styles.middle}>{!centered && titles}</View>
+        <View style={styles.middle}>{!beneath && titles}</View>
         {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
-      {centered && titles}
+      {beneath && titles}
       {children}
     </View>
   );

@@ -20,7 +20,7 @@ export default function Toaster(): ReactElement {
   const { overlays, clock } = useKit();
   const { bottom } = useSafeAreaInsets();
   const toast = useStore(overlays, (state) => state.toast);
-  const { message, action, tint = 'good' } = toast ?? {};
+  const { message, action, followUp, tint = 'good' } = toast ?? {};
   const stay = action || tint !== 'good' ? READ_AND_ACT_MS : GLANCE_MS;
 
   useAnnouncement(message);
@@ -37,23 +37,31 @@ export default function Toaster(): ReactElement {
           style={[styles.toast, !action && styles.passThrough, { marginBottom: bottom + LIFT }]}
         >
           <Icon name={tintIcons[tint]} tone={tints[tint].tone} />
-          <Text
-            role={tint === 'danger' ? 'alert' : 'status'}
-            preset="smallStrong"
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          {action && (
-            <TextButton
-              {...action}
-              tone="ember"
-              onPress={() => {
-                overlays.setState({ toast: undefined });
-                return action.onPress();
-              }}
-            />
-          )}
+          <View style={styles.body}>
+            <Text
+              role={tint === 'danger' ? 'alert' : 'status'}
+              preset="smallStrong"
+              style={styles.message}
+            >
+              {message}
+            </Text>
+            <View style={styles.offers}>
+              {[followUp, action].map(
+                (offer) =>
+                  offer && (
+                    <TextButton
+                      key={offer.title}
+                      {...offer}
+                      tone="ember"
+                      onPress={() => {
+                        overlays.setState({ toast: undefined });
+                        return offer.onPress();
+                      }}
+                    />
+                  ),
+              )}
+            </View>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -79,5 +87,21 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: space.md },
+  // Long actions drop beneath the message instead of squeezing it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  message: { flexGrow: 1, flexBasis: '45%', paddingVertical: space.md },
+  offers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    columnGap: space.lg,
+  },
 });

@@ -13,6 +13,8 @@ export interface Prompt {
 export interface ToastOptions {
   tint?: Tint;
   action?: Action;
+  /** A next step, offered before `action`. */
+  followUp?: Action;
 }
 
 interface OverlayState {
