@@ -1,3 +1,102 @@
 import type { Strings } from '../en';
 
-export const shops: Strings['shops'] = {};
+const figure = (count: number): string => count.toLocaleString('ja');
+
+export const shops: Strings['shops'] = {
+  count: (count) => `なじみの店 ${figure(count)}軒`,
+  add: 'お店を追加',
+  known: (count) => `顔なじみ${figure(count)}人`,
+  empty: {
+    title: '登録したお店はありません',
+    message: '「いまここ」から、今いるお店をすぐに登録できます。',
+    fetching: 'お店を読み込んでいます…',
+    notFetched: 'ほかの端末で登録したお店は、通信できるようになると表示されます。',
+  },
+  search: {
+    label: 'お店を検索',
+    placeholder: '店名・よみがなで検索',
+    none: { title: '見つかりませんでした', message: '店名やよみがなの一部でも探せます。' },
+    add: '新しいお店として追加',
+  },
+  detail: {
+    share: 'QR・IDでお店を教える',
+    call: (phone) => `${phone}に電話をかける`,
+    copyAddress: (address) => `住所をコピー：${address}`,
+    addressCopied: '住所をコピーしました',
+    gone: { title: 'このお店は削除されています', message: '削除から30日以内なら復元できます。' },
+  },
+  tonight: {
+    badge: '今夜',
+    here: 'チェックイン中',
+    checkIn: 'チェックイン',
+    moveOn: 'お店を出る',
+    newFace: '飲み友',
+    leaving: (shop) => `「${shop}」を出ますか？`,
+    next: { title: 'もう一軒行く', subtitle: '近くのお店から選びます' },
+    home: { title: '今夜はおひらき', subtitle: 'そのままでも朝5時に自動で終了します' },
+    checkedOut: 'おつかれさまでした。お気をつけて！',
+  },
+  regulars: {
+    title: 'ここで会った人',
+    add: { title: '追加', label: 'ここで会った人を追加' },
+    none: 'まだいません。会った人を追加しておくと、次に来たとき名前がすぐわかります。',
+    all: (count) => `すべて見る（${figure(count)}人）`,
+    allHint: '見た目やお酒からも探せます',
+    search: 'ここで会った人を検索',
+    quoted: (note) => `「${note}」`,
+  },
+  metAgain: {
+    title: 'また会った',
+    label: (name) => `また会った：${name}`,
+    met: '記録済み',
+    metLabel: (name) => `記録済み：${name}`,
+    logged: (name) => `今夜、${name}と会いました`,
+    note: 'メモ',
+    addNote: 'ひとことメモを書く',
+    editNote: 'ひとことメモを編集',
+    takeBack: '今夜の記録を取り消す',
+    takenBack: '今夜の記録を取り消しました',
+  },
+  staff: {
+    title: 'スタッフ',
+    add: { title: '追加', label: 'スタッフを追加' },
+    none: '大将やママ、バイトさんの名前も残しておきましょう。',
+    newTitle: 'スタッフを追加',
+    editTitle: 'スタッフを編集',
+    commonRoles: ['大将', '女将', 'マスター', 'ママ', '店長', 'バーテンダー', 'ホール'],
+    memoExample: '例：火・金に出勤、釣り好き',
+    shopGone: 'このお店は削除されています。復元するとスタッフも表示されます。',
+    remove: 'このスタッフを削除',
+  },
+  edit: {
+    newTitle: 'お店を追加',
+    title: 'お店を編集',
+    checksIn: '保存するとチェックインします',
+    memoExample: '例：おすすめ、定休日、現金のみ',
+  },
+  lookup: {
+    idle: '2文字以上入力すると候補を探します',
+    found: '候補を選ぶと住所や電話番号が入ります',
+    none: '候補はありません。店名だけでも保存できます',
+    known: '登録済みのお店',
+    more: (count) => `ほか${count}件`,
+    dismiss: 'この中にない',
+  },
+  position: {
+    take: '現在地を登録する',
+    here: '現在地を登録します',
+    set: '位置情報あり',
+    why: '圏外でも「いまここ」に表示されます',
+    remove: '位置情報を削除',
+  },
+  remove: {
+    title: (name) => `「${name}」を削除しますか？`,
+    question: (count) =>
+      `このお店で会った記録が${figure(count)}件あります。残した記録は「不明なお店」と表示されます。`,
+    message:
+      'スタッフも削除されます。30日以内なら、マイページの「最近削除した項目」から復元できます。',
+    keep: '記録を残して削除',
+    drop: '記録もまとめて削除',
+    done: (name) => `「${name}」を削除しました`,
+  },
+};

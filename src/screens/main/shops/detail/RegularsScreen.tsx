@@ -1,0 +1,69 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { Regular } from '../../../../../domain/book/visits';
+import RecordGone from '../../../../components/RecordGone';
+import { EmptyState, Header, Screen, SearchBox } from '../../../../components/ui';
+import { useStrings } from '../../../../context/LanguageContext';
+import { useBook } from '../../../../hooks/useBook';
+import { useToday } from '../../../../hooks/useToday';
+import type { ScreenProps } from '../../../../navigation/types';
+import { dotted } from '../../people/dotted';
+import PeopleList from '../../people/list/PeopleList';
+import RegularRow from './RegularRow';
+import { useRegulars } from './useRegulars';
+
+/** Everyone met at one shop, however many, and a search among them alone. */
+export default function RegularsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Regulars'>): ReactElement {
+  const { people, shops } = useStrings();
+  const book = useBook();
+  const today = useToday();
+  const shop = book.shop(route.params.shopId);
+  const shopId = shop?.id ?? route.params.shopId;
+  const regulars = useRegulars(shopId);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const list = useRef<FlashListRef<Regular>>(null);
+
+  const shown = useMemo(() => {
+    if (!query) return regulars;
+    const found = new Set(book.findPeople(query).map(({ id }) => id));
+    return regulars.filter(({ person }) => found.has(person.id));
+  }, [book, regulars, query]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  if (!shop) return <RecordGone kind="shops" id={shopId} />;
+
+  return (
+    <Screen
+      variant="list"
+      header={
+        <Header
+          title={shops.regulars.title}
+          subtitle={dotted(people.headcount(regulars.length), shop.name)}
+          onBack={navigation.goBack}
+        >
+          <SearchBox
+            label={shops.regulars.search}
+            placeholder={people.search.placeholder}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </Header>
+      }
+    >
+      <PeopleList
+        ref={list}
+        data={shown}
+        keyExtractor={({ person }) => person.id}
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" tint="neutral" {...people.search.none} />
+        }
+        renderItem={({ item: { person, times } }) => (
+          <RegularRow person={person} times={times} shopId={shopId} today={today} />
+        )}
+      />
+    </Screen>
+  );
+}

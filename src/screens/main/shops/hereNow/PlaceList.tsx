@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  distanceTo,
+  ownShopsHere,
+  placeSections,
+  type PlaceHeading,
+} from '../../../../../domain/hereNow';
+import type { Shop } from '../../../../../domain/records';
+import type { Venue } from '../../../../../domain/wire/venue';
+import { PullToRefresh, SectionBand } from '../../../../components/ui';
+import { useAccount } from '../../../../context/AppContext';
+import { useStrings } from '../../../../context/LanguageContext';
+import { useBook } from '../../../../hooks/useBook';
+import { useTonight } from '../../../../hooks/useTonight';
+import type { Fix } from '../../../../store/locate';
+import ShopRow from '../ShopRow';
+import { useOpenShop } from '../useOpenShop';
+import VenueRow from '../venues/VenueRow';
+
+type Entry = PlaceHeading | Shop | Venue;
+
+function keyOf(entry: Entry): string {
+  if (typeof entry === 'string') return entry;
+  return 'id' in entry ? entry.id : entry.placeId;
+}
+
+function typeOf(entry: Entry): string {
+  if (typeof entry === 'string') return 'heading';
+  return 'id' in entry ? 'shop' : 'venue';
+}
+
+interface Props {
+  fix: Fix;
+  text: string;
+  venues: readonly Venue[] | undefined;
+  above: ReactElement;
+  /** Is told whether any place is listed. */
+  below(listed: boolean): ReactElement;
+  onVenue(venue: Venue): void;
+  onRefresh(): Promise<unknown>;
+}
+
+/** The user's own shops, where a tap checks in, and then the venues. */
+export default function PlaceList({
+  fix: { position },
+  text,
+  venues,
+  above,
+  below,
+  onVenue,
+  onRefresh,
+}: Props): ReactElement {
+  const { headings } = useStrings().hereNow;
+  const account = useAccount();
+  const book = useBook();
+  const { shop: tonight } = useTonight();
+  const openShop = useOpenShop();
+  const list = useRef<FlashListRef<Entry>>(null);
+
+  const own = useMemo(
+    () => ownShopsHere(book, { position, text, tonight }),
+    [book, position, text, tonight],
+  );
+  const entries = useMemo(
+    () =>
+      placeSections(book, own, venues ?? []).flatMap(({ heading, places }): Entry[] => [
+        heading,
+        ...places,
+      ]),
+    [book, own, venues],
+  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text]);
+
+  async function checkIn({ id }: Shop): Promise<void> {
+    await account.tonight.checkIn(id);
+    openShop(id);
+  }
+
+  function drawEntry(entry: Entry): ReactElement {
+    if (typeof entry === 'string') return <SectionBand {...headings[entry]} />;
+    const distance = distanceTo(entry, position);
+    return 'id' in entry ? (
+      <ShopRow icon="star" shop={entry} distance={distance} onPress={() => checkIn(entry)} />
+    ) : (
+      <VenueRow venue={entry} distance={distance} onPress={() => onVenue(entry)} />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      data={entries}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item }) => drawEntry(item)}
+      ListHeaderComponent={above}
+      ListFooterComponent={below(entries.length > 0)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+    />
+  );
+}
