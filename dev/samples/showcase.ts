@@ -13,7 +13,7 @@ import { upload } from './upload';
 
 /** Generated people and shops, who fill the lists around the cast. */
 const CROWD = { friends: 60, shops: 8, encounters: 130 };
-const SEEDS = { cast: 100, crowd: 7 };
+const SEEDS = { cast: 100, crowd: 10 };
 
 function birthdayOn(day: string): Birthday {
   return { month: Number(day.slice(5, 7)), day: Number(day.slice(8)) };
