@@ -175,12 +175,19 @@ describe('licence lists', () => {
     '法人名,法人住所,法人番号,施設名称,施設名称_カナ,所在地_連結表記,施設方書,施設電話番号,営業の種類',
     '氏名,住所,電話番号,屋号,屋号（カナ）,営業所所在地,ビル名,電話番号,業種名',
     '申請者氏名,申請者住所,申請者TEL,営業所の名称、屋号又は商号,フリガナ,営業所 住所,建物名等,営業所ＴＥＬ,営業種別',
+    '営業者名,住所,電話番号,営業所屋号名称,カナ,施設所在地（所在地_連結標記）,営業所方書,営業所ＴＥＬ１,業種情報公開名称',
   ])("columns are found, and the proprietor's are not, in %s", async (header) => {
     const row =
       '見本太郎,別市9-9,0399999999,居酒屋 月,イザカヤツキ,見本市本町1-2,2階,0312345678,飲食店営業';
     expect(
       await listings(`${header}\n${row}\n${row.replace('飲食店営', '菓子製造')}`),
     ).toMatchObject([moon]);
+  });
+
+  test("a bare phone among the proprietor's columns is not published", async () => {
+    expect(
+      await listings('屋号,所在地,営業者名,電話番号\n月,本町1,見本太郎,0399999999'),
+    ).toMatchObject([{ phone: '' }]);
   });
 
   test('an address gets the city that its own column gives', async () => {

@@ -23,6 +23,16 @@ export interface Command {
   help?: boolean;
 }
 
+function encodingNamed(name?: string): string {
+  try {
+    return new TextDecoder(name).encoding;
+  } catch {
+    throw new Error(
+      `There is no encoding called ${name}. For Windows' Japanese, use --encoding shift_jis.`,
+    );
+  }
+}
+
 export function parseCommand(args: string[]): Command {
   const { values, positionals: files } = parseArgs({
     args,
@@ -45,7 +55,7 @@ export function parseCommand(args: string[]): Command {
     ...values,
     files,
     remove: values.remove.map(Number),
-    encoding: new TextDecoder(values.encoding).encoding,
+    encoding: encodingNamed(values.encoding),
     credit: values.credit?.trim() || undefined,
     licence: values.licence?.trim() || undefined,
   };

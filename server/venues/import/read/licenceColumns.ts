@@ -14,15 +14,19 @@ const SPELLINGS = {
   branch: [`(?:${PREMISES})?(?:${TITLE}|名)2|支店名`],
   reading: [`${PREMISES}(?:${TITLE}|名)?の?${KANA}1?`, `${TITLE}の?${KANA}`, `${KANA}|reading`],
   trade: [
-    '(?:営業|許可|営業許可)の?(?:種類|種別|種目|業種)名?',
-    '業種(?:名称?|区分|分類)?1?',
-    '種別|種類',
+    '(?:営業|許可|営業許可)の?(?:種類|種別|業種)(?:名|(?:もしくは|又は|または).+)?',
+    '業種(?:名称?|区分|分類|情報公開名称)?1?',
+    '(?:業務|施設)?種別等?|種類|営業種目',
   ],
   style: [
-    '(?:営業)?(?:業態|形態)(?:名|区分)?',
-    '(?:業種)?(?:細分類?|小分類|細目|詳細|種目)名?|(?:詳細|細)業種|category',
+    '(?:営業の?|種目(?:又は|または))?(?:業態|形態)(?:名|区分)?',
+    '(?:業種|営業)?(?:細分類?|小分類|細目|詳細|種目)名?|(?:詳細|細)業種|category',
   ],
-  address: [`${PREMISES}${PLACE}(?:連結表記|1)?`, '所在地(?:連結表記|1)?', '住所1?|address'],
+  address: [
+    `${PREMISES}${PLACE}+(?:連結[表標]記|名称|1)?`,
+    '所在地(?:連結[表標]記|1)?',
+    '住所1?|address',
+  ],
   building: [
     `(?:${PREMISES})?${PLACE}?(?:方書き?|(?:建物|びる)名?称?等?)`,
     `(?:${PREMISES})?${PLACE}2`,
@@ -53,6 +57,19 @@ function spellingsOf(header: string): string[] {
   );
 }
 
+/** A bare 電話番号 belongs to whoever the columns before it are about. */
+function isProprietors(
+  cells: readonly string[],
+  index: number,
+  { name, address }: Columns,
+): boolean {
+  if (new RegExp(PREMISES).test(cells[index] ?? '')) return false;
+  const proprietor = cells.slice(0, index).findLastIndex((header) => /者|法人|氏名/.test(header));
+  return (
+    proprietor >= 0 && ![name, address].some((venue = -1) => venue > proprietor && venue < index)
+  );
+}
+
 /** Where each column is, or nothing if `cells` is not a licence list's header. */
 export function findColumns(cells: readonly string[]): Columns | undefined {
   const headers = cells.map(spellingsOf);
@@ -63,8 +80,11 @@ export function findColumns(cells: readonly string[]): Columns | undefined {
       const found = headers.flatMap((header, index) =>
         header.some((text) => pattern.test(text)) ? index : [],
       );
-      // Of two bare 電話番号, the venue's is the one that follows its name.
-      columns[column] ??= found.find((index) => index > (columns.name ?? -1)) ?? found[0];
+      const own = found.filter(
+        (index) => column !== 'phone' || !isProprietors(cells, index, columns),
+      );
+      // Of two bare 住所, the venue's is the one that follows its name.
+      columns[column] ??= own.find((index) => index > (columns.name ?? -1)) ?? own[0];
     }
   }
   const { name, address, addressTown, lat, trade } = columns;

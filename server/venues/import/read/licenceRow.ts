@@ -12,6 +12,9 @@ type Cell = (column: Column) => string;
 /** How the ministry's system begins each 行番号. */
 const MINISTRY_ROW = /^fbiz/i;
 
+const MISPLACED = 'kept without a position, as 緯度 and 経度 are not degrees in Japan';
+const UNCLASSIFIED = 'taken for places to eat or drink, with no 業種 or 業態 to go by';
+
 const isInJapan = ({ lat, lng }: Position): boolean =>
   lat > 20 && lat < 46 && lng > 122 && lng < 154;
 
@@ -80,6 +83,7 @@ export function licenceEntry(cells: readonly string[], columns: Columns, line: n
   if (!name) return { skipped: 'unnamed' };
 
   const isMisplaced = !position && (cell('lat') || cell('lng'));
+  const warning = isMisplaced ? MISPLACED : !business.trade && !business.style && UNCLASSIFIED;
   return {
     publisher: publisherIn(cell, address),
     listing: {
@@ -92,8 +96,6 @@ export function licenceEntry(cells: readonly string[], columns: Columns, line: n
       ...position,
       category: verdict.category,
     },
-    ...(isMisplaced && {
-      warning: { text: 'kept without a position, as 緯度 and 経度 are not degrees in Japan', line },
-    }),
+    ...(warning && { warning: { text: warning, line } }),
   };
 }
