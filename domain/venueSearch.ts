@@ -41,6 +41,7 @@ export function searchFor(query: VenueQuery): NearbySearch | LookupSearch {
 }
 
 function gradeOf({ name, reading }: Venue, text: string): MatchGrade | undefined {
+  if (!text) return 'part';
   const names = [fold(name), fold(reading)];
   if (names.includes(text)) return 'whole';
   if (names.some((folded) => folded.startsWith(text))) return 'start';

@@ -74,10 +74,12 @@ export async function rebuildTouchedVenues(
       and not exists (select from venue_listings where venue_listings.place_id = venues.place_id)`);
   changes.removed = rowCount ?? 0;
 
-  // The order is by content, so that which listing wins doesn't depend on which came first.
+  // Listings go by content, so that which one wins doesn't depend on which came first. Venues go by
+  // area, so that a nearby search finds them on a few pages.
   const listed = sql`
     select place_id as "placeId", json_agg(listing order by fingerprint) as listings
-    from venue_listings where place_id in (table touched) group by place_id order by place_id`;
+    from venue_listings where place_id in (table touched)
+    group by place_id order by min(area collate "C")`;
   let done = changes.removed;
   for await (const batch of selectInBatches<{ placeId: string; listings: [Listing] }>(tx, listed)) {
     const saved = await saveVenues(
