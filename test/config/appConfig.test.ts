@@ -6,16 +6,16 @@ import { promisify } from 'node:util';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { APP_ID, APP_RETURN_URL } from '../../domain/appIdentity';
 import withAndroidBackupRules from '../../plugins/withAndroidBackupRules';
+import { EXPO_CLI, EXPO_ENV } from '../../dev/server/expoCli';
 
 async function expoConfig(type, env) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    ['node_modules/expo/bin/cli', 'config', '--type', type, '--json'],
+    [EXPO_CLI, 'config', '--type', type, '--json'],
     {
       env: {
         ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
+        ...EXPO_ENV,
         EXPO_NO_DOTENV: '1',
         ...env,
       },

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { promisify } from 'node:util';
 import { packages } from '../../package-lock.json';
+import { EXPO_CLI, EXPO_ENV } from '../../dev/server/expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 
@@ -20,15 +21,14 @@ function exportBundles(API_URL) {
   return promisify(execFile)(
     process.execPath,
     [
-      ...['node_modules/expo/bin/cli', 'export', '--source-maps', '--output-dir', output],
+      ...[EXPO_CLI, 'export', '--source-maps', '--output-dir', output],
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
       ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     ],
     {
       env: {
         ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
+        ...EXPO_ENV,
         EXPO_NO_DOTENV: '1',
         API_URL,
       },
