@@ -50,6 +50,12 @@ body,
   }
 }
 
+/* As on a phone, a covered screen keeps its size. With none, a long list would draw every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* What the phone's system would draw. */
 
 .notifications {

@@ -63,22 +63,24 @@ export default function ShopPicker({ value, onChange, onClose }: Props): ReactEl
           onChangeText={(typed) => setSpelling((before) => respell(before, typed))}
         />
       </Stack>
-      {isNew && (
-        <ListRow
-          icon="add"
-          title={words.create(name)}
-          subtitle={error ? wordProblem(strings, error.issues[0]?.message) : words.createHint}
-          clipped
-          disabled={!newShop}
-          onPress={() => newShop && create(newShop)}
-        />
-      )}
       <FlashList
         data={shops}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={name ? null : <EmptyState icon="beer-outline" {...words.empty} />}
+        // Beneath the matches, so that half a name doesn't become a second shop by a hasty tap.
+        ListFooterComponent={
+          isNew ? (
+            <ListRow
+              icon="add"
+              title={words.create(name)}
+              subtitle={error ? wordProblem(strings, error.issues[0]?.message) : words.createHint}
+              disabled={!newShop}
+              onPress={() => newShop && create(newShop)}
+            />
+          ) : null
+        }
         renderItem={({ item: shop }) => (
           <ListRow
             icon={shop === here ? 'location' : 'beer-outline'}

@@ -5,7 +5,6 @@ import { CHIP_TRAITS, LIMITS, type Trait, type traitsSchema } from '../../domain
 import { mostUsedChips } from '../../domain/mostUsedChips';
 import { useAccount } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
-import { CHIP_TINTS } from './chipTints';
 import { partOf, type FormWith } from './formPart';
 import NameFields from './NameFields';
 import { FormBirthdayField, FormChipInput, FormTextField } from './ui';
@@ -60,7 +59,6 @@ export default function TraitFields({ form, hints = {}, belowName, ...name }: Pr
           name={trait}
           label={fields[trait]}
           hint={hints[trait]}
-          tint={CHIP_TINTS[trait]}
           suggestions={suggestions}
         />
       ))}

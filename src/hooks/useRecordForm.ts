@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { memoSchema } from '../../domain/fields';
@@ -57,12 +57,13 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   save,
   onSaved,
 }: Options<Typed, Parsed>): RecordForm<Typed, Parsed> {
-  const { forms } = useStrings();
+  const { actions, forms } = useStrings();
   const { random } = useServices();
   const { drafts } = useAccount();
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const toast = useToast();
+  const saves = useRef(0);
 
   const [{ route, key, id, before, start, resolver }] = useState(() => {
     const key = canonical({ name, params: params ?? {} });
@@ -104,7 +105,10 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
 
   async function store({ hiddenMemo, ...values }: Parsed & Hidden): Promise<void> {
     if (hasLeft()) return;
+    saves.current++;
     await save({ id, values: values as Parsed, before, hiddenMemo });
+    // The last try's "Couldn't save" may still be showing.
+    if (saves.current > 1) toast(actions.saved);
     await leave(() => (onSaved ? onSaved(id) : navigation.goBack()));
   }
 

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useServices } from '../context/AppContext';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** For a control that its own tap turns into another: the second half of a double tap does nothing. */
 export function useSingleTap(): (onPress: () => unknown) => unknown {

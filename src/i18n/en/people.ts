@@ -1,4 +1,5 @@
 import type { ClueField } from '../../../domain/book/clues';
+import { RESTORE_DAYS } from '../../../domain/purge';
 import { plural } from './plural';
 
 export const people = {
@@ -55,9 +56,14 @@ export const people = {
     firstSeen: 'First seen',
     lastSeen: 'Last seen',
     year: (year: string): string => year,
+    lastNote: 'Last note',
+    quoted: (note: string): string => `“${note}”`,
     youNoted: (value: string): string => `You noted: ${value}`,
     blank: { title: 'What do you remember?', subtitle: 'Looks, drinks, hobbies, birthday' },
-    gone: { title: 'This friend was deleted', message: 'You can restore them for 30 days.' },
+    gone: {
+      title: 'This friend was deleted',
+      message: `You can restore them for ${RESTORE_DAYS} days.`,
+    },
   },
   edit: {
     newTitle: 'New friend',
@@ -65,14 +71,14 @@ export const people = {
     follows: 'Follows their profile.',
     followsNotice:
       'Marked fields follow their profile. If you change one, yours shows until they next update their profile.',
-    alreadyKnown: 'Someone you already know?',
+    alreadyKnown: 'Met before?',
     moreNamesakes: (count: number): string => `and ${count} more`,
   },
   remove: {
     title: (name: string): string => `Delete ${name}?`,
-    message:
-      'Their encounters go too. For 30 days you can restore them from Recently deleted in Me.',
+    message: `Their encounters go too. For ${RESTORE_DAYS} days you can restore them from Recently deleted in Me.`,
     linked: 'Unless you unlink, they still see your profile and appear under Added you.',
+    only: 'Delete, but stay linked',
     andUnlink: 'Delete and unlink',
     done: (name: string): string => `Deleted ${name}`,
   },

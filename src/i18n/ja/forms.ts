@@ -3,7 +3,7 @@ import type { Strings } from '../en';
 export const forms: Strings['forms'] = {
   discard: { title: '入力内容を破棄しますか？', message: '入力した内容はまだ保存されていません。' },
   restored: '書きかけの内容を復元しました',
-  unfinished: (name) => (name ? `「${name}」が書きかけです。` : '書きかけの入力があります。'),
+  unfinished: (name) => (name ? `「${name}」が書きかけです` : '書きかけの入力があります'),
   kanaOnly: 'ひらがな・カタカナで入力',
   filedUnder: (row) =>
     row === 'other' ? '未入力の場合は「その他」に並びます' : `「${row}」行に並びます`,
@@ -28,11 +28,11 @@ export const forms: Strings['forms'] = {
     show: '秘密メモを表示',
     hide: '秘密メモを隠す',
     entry: '自分だけが見られるメモ',
-    none: 'まだありません。「編集」から書けます。',
+    none: '「編集」から書き込めます。',
   },
   unknownShop: '不明なお店',
   meeting: {
-    none: '会ったお店も記録する',
+    none: '会ったお店を記録',
     tonight: (shop) => `今夜 ${shop} で会った`,
     earlier: (shop, day) => `${day}に ${shop} で会った`,
     changeShop: 'お店を変更',

@@ -1,3 +1,4 @@
+import { RESTORE_DAYS } from '../../../domain/purge';
 import type { Strings } from '../en';
 
 const headcount = (count: number): string => `${count.toLocaleString('ja')}人`;
@@ -19,7 +20,7 @@ export const people: Strings['people'] = {
   birthdays: {
     title: 'もうすぐ誕生日',
     near: 'もうすぐ誕生日',
-    turns: (age) => `${age}歳に`,
+    turns: (age) => `${age}歳`,
     age: (age) => `${age}歳`,
     notice: (inDays) => ['今日が誕生日', '明日が誕生日'][inDays] ?? `誕生日まであと${inDays}日`,
   },
@@ -47,18 +48,23 @@ export const people: Strings['people'] = {
   },
   detail: {
     met: '会った回数',
-    atShops: (count) => `${count}軒で`,
+    atShops: (count) => `お店${count}軒`,
     firstSeen: '初対面',
     lastSeen: '前回',
     year: (year) => `${year}年`,
+    lastNote: '前回のひとこと',
+    quoted: (note) => `「${note}」`,
     youNoted: (value) => `自分の記録：${value}`,
     blank: { title: '覚えているうちにメモ', subtitle: '見た目・好きなお酒・趣味・誕生日' },
-    gone: { title: 'この飲み友は削除されています', message: '削除から30日以内なら復元できます。' },
+    gone: {
+      title: 'この飲み友は削除されています',
+      message: `削除から${RESTORE_DAYS}日以内なら復元できます。`,
+    },
   },
   edit: {
     newTitle: '飲み友を追加',
     title: '飲み友を編集',
-    follows: '相手のプロフィールと連携中。',
+    follows: '相手のプロフィールと連携中',
     followsNotice:
       '「連携中」の項目には相手のプロフィールが反映されます。書き換えた内容は、相手が次にプロフィールを更新するまで表示されます。',
     alreadyKnown: 'もしかして、この人？',
@@ -66,10 +72,10 @@ export const people: Strings['people'] = {
   },
   remove: {
     title: (name) => `「${name}」を削除しますか？`,
-    message:
-      '会った記録も削除されます。30日以内なら、マイページの「最近削除した項目」から復元できます。',
+    message: `会った記録も削除されます。${RESTORE_DAYS}日以内なら、マイページの「最近削除した項目」から復元できます。`,
     linked: '連携を解除しない場合、相手には引き続きあなたのプロフィールが表示されます。',
-    andUnlink: '削除して連携も解除',
+    only: '連携は残して削除',
+    andUnlink: '連携を解除して削除',
     done: (name) => `「${name}」を削除しました`,
   },
   encounters: {

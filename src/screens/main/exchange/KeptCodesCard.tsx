@@ -7,9 +7,9 @@ import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
 import { useTonight } from '../../../hooks/useTonight';
+import { dotted } from '../../../i18n/dotted';
 import type { StackNavigation } from '../../../navigation/types';
 import type { KeptCode } from '../../../store/keptCodes';
-import { dotted } from '../people/dotted';
 
 const MARKS = {
   waiting: { icon: 'cloud-offline-outline', tint: 'neutral' },

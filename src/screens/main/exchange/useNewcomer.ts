@@ -9,8 +9,8 @@ import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useEndExchange } from '../../../hooks/useEndExchange';
 import { useTonight } from '../../../hooks/useTonight';
+import { dotted } from '../../../i18n/dotted';
 import type { StackNavigation } from '../../../navigation/types';
-import { dotted } from '../people/dotted';
 import { useLookAlikes } from './preview/useLookAlikes';
 
 interface Newcomer {

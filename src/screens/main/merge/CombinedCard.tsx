@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { isBlank } from '../../../../domain/text';
 import { Card, Field, Text } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
-import { dotted } from '../people/dotted';
+import { dotted } from '../../../i18n/dotted';
 import JoinedValue from './JoinedValue';
 import type { Pairing } from './pairing';
 import type { Joined } from './useMergeChoices';

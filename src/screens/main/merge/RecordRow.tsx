@@ -4,9 +4,9 @@ import type { Shop } from '../../../../domain/records';
 import { ListRow } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
+import { useSynced } from '../../../hooks/useSynced';
 import { useTonight } from '../../../hooks/useTonight';
-import { dotted } from '../people/dotted';
-import { useSynced } from '../people/useSynced';
+import { dotted } from '../../../i18n/dotted';
 
 export type Mergeable = Person | Shop;
 

@@ -3,12 +3,12 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { NEAR_DAYS, daysUntilBirthday } from '../../../../domain/birthdays';
 import type { Person } from '../../../../domain/book/filing';
-import { Icon, ListRow } from '../../../components/ui';
+import { Icon, ListRow, useLargeText } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
+import { useSynced } from '../../../hooks/useSynced';
+import { dotted } from '../../../i18n/dotted';
 import type { StackNavigation } from '../../../navigation/types';
-import { dotted } from './dotted';
-import { useSynced } from './useSynced';
 
 interface Props {
   person: Person;
@@ -27,6 +27,8 @@ export default memo(function PersonRow({ person, times, children }: Props): Reac
   const lastSeen = useStore(notebook, ({ book }) => book.visitsOf(id)[0]?.encounter.date);
   const synced = useSynced(person.friend);
   const birthdayNear = birthday && daysUntilBirthday(birthday, night) <= NEAR_DAYS;
+  const crowded = useLargeText() || birthdayNear;
+  const age = lastSeen && !crowded ? dates.age(lastSeen, night) : undefined;
 
   return (
     <ListRow
@@ -35,7 +37,7 @@ export default memo(function PersonRow({ person, times, children }: Props): Reac
       title={nickname}
       badge={synced ? people.synced : undefined}
       subtitle={dotted(appearance, drinks[0] ?? keywords[0] ?? hobbies[0])}
-      note={times ? people.times(times) : lastSeen && dates.age(lastSeen, night)}
+      note={times ? people.times(times) : age}
       trailing={
         birthdayNear && (
           <Icon name="gift-outline" size="small" tone="accent" label={people.birthdays.near} />

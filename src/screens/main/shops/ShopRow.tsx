@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useTonight } from '../../../hooks/useTonight';
-import { dotted } from '../people/dotted';
+import { dotted } from '../../../i18n/dotted';
 import { wordDistance } from './wordDistance';
 
 interface Props extends Pick<ComponentProps<typeof ListRow>, 'icon' | 'onPress'> {

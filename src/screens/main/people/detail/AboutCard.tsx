@@ -7,15 +7,16 @@ import TraitsView from '../../../../components/TraitsView';
 import { Card, Field, ListRow, Text } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useToday } from '../../../../hooks/useToday';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
-import { dotted } from '../dotted';
 import { wordNoted } from '../wordNoted';
 
 interface Props {
   person: Person;
+  lastNote: string | undefined;
 }
 
-export default function AboutCard({ person }: Props): ReactElement {
+export default function AboutCard({ person, lastNote }: Props): ReactElement {
   const strings = useStrings();
   const { fields, people } = strings;
   const navigation = useNavigation<StackNavigation>();
@@ -23,7 +24,17 @@ export default function AboutCard({ person }: Props): ReactElement {
   const age = ageOn(birthday, useToday());
   const noted = wordNoted(strings, person.friend);
 
-  if ([appearance, drinks, hobbies, keywords, birthday, memo, Object.keys(noted)].every(isBlank)) {
+  const shown = [
+    lastNote,
+    appearance,
+    drinks,
+    hobbies,
+    keywords,
+    birthday,
+    memo,
+    Object.keys(noted),
+  ];
+  if (shown.every(isBlank)) {
     return (
       <Card rows>
         <ListRow
@@ -42,6 +53,13 @@ export default function AboutCard({ person }: Props): ReactElement {
   };
   return (
     <Card>
+      {lastNote ? (
+        <Field label={people.detail.lastNote}>
+          <Text preset="strong" tone="ember" numberOfLines={3}>
+            {people.detail.quoted(lastNote)}
+          </Text>
+        </Field>
+      ) : null}
       <TraitsView traits={person} remarks={remarks} />
       {memo ? (
         <Field label={fields.memo}>

@@ -4,7 +4,7 @@ import type { Birthday } from '../../../../../domain/fields';
 import { Banner } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useToday } from '../../../../hooks/useToday';
-import { dotted } from '../dotted';
+import { dotted } from '../../../../i18n/dotted';
 
 interface Props {
   birthday: Birthday;

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { lastNoteOf } from '../../../../../domain/book/visits';
 import HiddenMemoCard from '../../../../components/HiddenMemoCard';
+import RecordGone from '../../../../components/RecordGone';
 import { Button, Screen } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
@@ -8,7 +10,6 @@ import type { ScreenProps } from '../../../../navigation/types';
 import EncountersCard from '../encounters/EncountersCard';
 import AboutCard from './AboutCard';
 import BirthdayBanner from './BirthdayBanner';
-import FriendGone from './FriendGone';
 import FriendHeader from './FriendHeader';
 
 export default function FriendDetailScreen({
@@ -19,7 +20,7 @@ export default function FriendDetailScreen({
   const refresh = useRefresh();
   const book = useBook();
   const person = book.person(route.params.id);
-  if (!person) return <FriendGone id={route.params.id} />;
+  if (!person) return <RecordGone kind="friends" id={route.params.id} />;
 
   const visits = book.visitsOf(person.id);
   return (
@@ -34,7 +35,7 @@ export default function FriendDetailScreen({
         title={people.encounters.add}
         onPress={() => navigation.navigate('EncounterEdit', { friendId: person.id })}
       />
-      <AboutCard person={person} />
+      <AboutCard person={person} lastNote={lastNoteOf(visits)} />
       <HiddenMemoCard recordId={person.id} />
       <EncountersCard friendId={person.id} visits={visits} />
     </Screen>

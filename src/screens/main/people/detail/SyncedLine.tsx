@@ -41,6 +41,6 @@ export default function SyncedLine({ friend }: Props): ReactElement {
 
 // The button keeps its full target without spreading the line.
 const styles = StyleSheet.create({
-  line: { marginVertical: -space.md },
+  line: { marginTop: -space.md, marginBottom: -space.sm },
   button: { marginHorizontal: -space.md },
 });

@@ -4,8 +4,8 @@ import { useConfirm, useMenu, useToast, type MenuItem } from '../../../../compon
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useEndExchange } from '../../../../hooks/useEndExchange';
+import { useSynced } from '../../../../hooks/useSynced';
 import type { StackNavigation } from '../../../../navigation/types';
-import { useSynced } from '../useSynced';
 
 export function useFriendMenu({ id, nickname, friend }: Person): () => void {
   const { actions, exchange, people } = useStrings();
@@ -19,7 +19,8 @@ export function useFriendMenu({ id, nickname, friend }: Person): () => void {
 
   async function remove(): Promise<void> {
     const words = people.remove;
-    const only = { value: 'only', title: actions.delete, variant: 'danger' } as const;
+    const title = profileId ? words.only : actions.delete;
+    const only = { value: 'only', title, variant: 'danger' } as const;
     const andUnlink = { value: 'unlink', title: words.andUnlink, variant: 'danger' } as const;
     const choice = await confirm<'only' | 'unlink'>({
       title: words.title(nickname),

@@ -2,7 +2,7 @@ import { TRAITS, type Trait } from '../../../../../domain/fields';
 import { filledTraits } from '../../../../../domain/published';
 import type { Friend } from '../../../../../domain/records';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useSynced } from '../useSynced';
+import { useSynced } from '../../../../hooks/useSynced';
 import { wordNoted } from '../wordNoted';
 
 /** A hint for each field that follows a linked friend's profile, if any does. */
@@ -18,7 +18,7 @@ export function useProfileHints(
   return Object.fromEntries(
     following.map((trait) => [
       trait,
-      `${strings.people.edit.follows} ${noted[trait] ?? ''}`.trim(),
+      `${strings.people.edit.follows}\n${noted[trait] ?? ''}`.trim(),
     ]),
   );
 }

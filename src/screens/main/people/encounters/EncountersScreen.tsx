@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import RecordGone from '../../../../components/RecordGone';
 import { EmptyState, Header, IconButton, Screen } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import type { ScreenProps } from '../../../../navigation/types';
-import FriendGone from '../detail/FriendGone';
 import EncounterRow from './EncounterRow';
 
 export default function EncountersScreen({
@@ -14,7 +14,7 @@ export default function EncountersScreen({
   const words = useStrings().people.encounters;
   const book = useBook();
   const person = book.person(route.params.friendId);
-  if (!person) return <FriendGone id={route.params.friendId} />;
+  if (!person) return <RecordGone kind="friends" id={route.params.friendId} />;
 
   const add = (): void => navigation.navigate('EncounterEdit', { friendId: person.id });
   return (

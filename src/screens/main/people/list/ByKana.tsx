@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../../../../domain/book/filing';
 import { kanaSections, nearestRow } from '../../../../../domain/book/sections';
 import { INDEX_ROWS, type IndexRow } from '../../../../../domain/kana';
+import RecordList from '../../../../components/RecordList';
 import { IndexRail, SectionBand } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { sizes } from '../../../../theme';
 import PersonRow from '../PersonRow';
 import Notices from './Notices';
-import PeopleList from './PeopleList';
 import UpcomingBirthdays from './UpcomingBirthdays';
 
 /** The room that lets the last header reach the top is an entry: FlashList won't jump into a footer. */
@@ -78,7 +78,7 @@ export default memo(function ByKana(): ReactElement {
       // A covered screen may measure nothing.
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
-      <PeopleList
+      <RecordList
         ref={list}
         data={entries}
         keyExtractor={keyOf}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Book } from '../../../../../domain/book/book';
 import { shopSections, type ShopSection } from '../../../../../domain/book/sections';
+import RecordList from '../../../../components/RecordList';
 import { LoadingState, SectionBand } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import PersonRow from '../PersonRow';
-import PeopleList from './PeopleList';
 
 /** Someone is listed once for each of their shops, so the list grows only as it is scrolled. */
 const FIRST_ENTRIES = 200;
@@ -64,7 +64,7 @@ export default memo(function ByShop(): ReactElement {
   if (!complete) return <LoadingState />;
 
   return (
-    <PeopleList
+    <RecordList
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ member }) => (member ? 'person' : 'header')}

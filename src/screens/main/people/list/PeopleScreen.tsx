@@ -1,4 +1,5 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import TonightStrip from '../../../../components/TonightStrip';
 import {
   Header,
   IconButton,
@@ -6,6 +7,7 @@ import {
   SearchBox,
   Segmented,
   Toolbar,
+  useLargeText,
 } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
@@ -15,13 +17,13 @@ import ByKana from './ByKana';
 import ByShop from './ByShop';
 import NoOneYet from './NoOneYet';
 import SearchResults from './SearchResults';
-import TonightStrip from './TonightStrip';
 
 const VIEWS = ['kana', 'shop'] as const;
 
 export default function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElement {
   const { actions, people, tabs } = useStrings();
   const count = useBook().people().length;
+  const largeText = useLargeText();
   const refresh = useRefresh();
   const [view, setView] = useState<(typeof VIEWS)[number]>('kana');
   const [typed, setTyped] = useState('');
@@ -39,7 +41,7 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>): Rea
       variant="list"
       header={
         <Header
-          eyebrow={count > 0 ? people.count(count) : undefined}
+          eyebrow={count > 0 && !largeText ? people.count(count) : undefined}
           title={tabs.people}
           actions={
             <>

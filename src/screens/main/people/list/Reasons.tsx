@@ -11,7 +11,7 @@ interface Props {
 /** Why someone was found: a line for each word of the search. */
 export default function Reasons({ query, clues }: Props): ReactElement {
   const labels = useStrings().people.search.clues;
-  const lines = useLargeText() ? 3 : 1;
+  const lines = useLargeText() ? 4 : 2;
   return (
     <>
       {reasonsFor(query, clues).map(({ field, before, match, after }, word) => (

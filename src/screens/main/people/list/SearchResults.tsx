@@ -4,14 +4,14 @@ import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react
 import { useStore } from 'zustand';
 import { personClues, staffClues, type StaffAtShop } from '../../../../../domain/book/clues';
 import type { Person } from '../../../../../domain/book/filing';
+import RecordList from '../../../../components/RecordList';
 import { EmptyState, ListRow, LoadingState, SectionBand } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
-import { dotted } from '../dotted';
 import PersonRow from '../PersonRow';
-import PeopleList from './PeopleList';
 import Reasons from './Reasons';
 
 interface Heading {
@@ -72,7 +72,7 @@ export default memo(function SearchResults({ query }: Props): ReactElement {
   }
 
   return (
-    <PeopleList
+    <RecordList
       ref={list}
       data={entries}
       getItemType={typeOf}

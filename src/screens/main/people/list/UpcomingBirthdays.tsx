@@ -6,9 +6,9 @@ import type { Person } from '../../../../../domain/book/filing';
 import { Icon, SectionBand, Text, Touchable } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useToday } from '../../../../hooks/useToday';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
 import { space, surfaces, tints } from '../../../../theme';
-import { dotted } from '../dotted';
 
 const WIDEST_CARD = 220;
 

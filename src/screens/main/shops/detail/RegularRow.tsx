@@ -7,8 +7,8 @@ import { lastNoteOf } from '../../../../../domain/book/visits';
 import { ListRow, Text } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
-import { dotted } from '../../people/dotted';
 import MetAgainButton from './MetAgainButton';
 
 interface Props {

@@ -2,13 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { Regular } from '../../../../../domain/book/visits';
 import RecordGone from '../../../../components/RecordGone';
+import RecordList from '../../../../components/RecordList';
 import { EmptyState, Header, Screen, SearchBox } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { useToday } from '../../../../hooks/useToday';
+import { dotted } from '../../../../i18n/dotted';
 import type { ScreenProps } from '../../../../navigation/types';
-import { dotted } from '../../people/dotted';
-import PeopleList from '../../people/list/PeopleList';
 import RegularRow from './RegularRow';
 import { useRegulars } from './useRegulars';
 
@@ -53,7 +53,7 @@ export default function RegularsScreen({
         </Header>
       }
     >
-      <PeopleList
+      <RecordList
         ref={list}
         data={shown}
         keyExtractor={({ person }) => person.id}

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Card, ListRow, Text } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
-import { dotted } from '../../people/dotted';
 
 interface Props {
   shopId: string;

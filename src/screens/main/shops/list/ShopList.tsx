@@ -3,11 +3,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { indexRow, type IndexRow } from '../../../../../domain/kana';
 import type { Shop } from '../../../../../domain/records';
+import RecordList from '../../../../components/RecordList';
 import { SectionBand } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import type { StackNavigation } from '../../../../navigation/types';
-import PeopleList from '../../people/list/PeopleList';
 import ShopRow from '../ShopRow';
 import NoShops from './NoShops';
 
@@ -29,7 +29,7 @@ export default memo(function ShopList({ query }: Props): ReactElement {
   if (shops.length === 0) return <NoShops query={query} />;
 
   return (
-    <PeopleList
+    <RecordList
       ref={list}
       data={shops}
       keyExtractor={({ id }) => id}

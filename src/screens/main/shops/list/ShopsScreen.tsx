@@ -1,10 +1,10 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import TonightStrip from '../../../../components/TonightStrip';
 import { Button, Header, IconButton, Screen, SearchBox } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { useRefresh } from '../../../../hooks/useRefresh';
 import type { ScreenProps } from '../../../../navigation/types';
-import TonightStrip from '../../people/list/TonightStrip';
 import ShopList from './ShopList';
 
 export default function ShopsScreen({ navigation }: ScreenProps<'Shops'>): ReactElement {

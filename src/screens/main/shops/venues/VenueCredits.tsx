@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Stack, Text, Touchable } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useVenueCredits } from '../../../../hooks/useVenueCredits';
+import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
-import { dotted } from '../../people/dotted';
 
 interface Props {
   /** A server may have a source for every town. About lists them all, with their terms. */

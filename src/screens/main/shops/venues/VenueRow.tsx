@@ -4,7 +4,7 @@ import { streetOf } from '../../../../../domain/shopDetails';
 import type { Venue, VenueCategory } from '../../../../../domain/wire/venue';
 import { ListRow, type IconName } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { dotted } from '../../people/dotted';
+import { dotted } from '../../../../i18n/dotted';
 import { wordDistance } from '../wordDistance';
 
 const ICONS: Record<VenueCategory, IconName> = {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { PullToRefresh } from '../../../../components/ui';
-import { useRefresh } from '../../../../hooks/useRefresh';
+import { useRefresh } from '../hooks/useRefresh';
+import { PullToRefresh } from './ui';
 
 /** Holding the first row in place would hide someone who is added above it. */
 const NO_ANCHOR = { disabled: true };
@@ -10,7 +10,8 @@ interface Props<T> extends FlashListProps<T> {
   ref?: Ref<FlashListRef<T>>;
 }
 
-export default function PeopleList<T>(props: Props<T>): ReactElement {
+/** A long list of the user's own records, which syncs when it is pulled. */
+export default function RecordList<T>(props: Props<T>): ReactElement {
   const refresh = useRefresh();
   return (
     <FlashList

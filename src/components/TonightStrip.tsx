@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable } from '../../../../components/ui';
-import { useStrings } from '../../../../context/LanguageContext';
-import { useTonight } from '../../../../hooks/useTonight';
-import type { StackNavigation } from '../../../../navigation/types';
-import { sizes, space, tints } from '../../../../theme';
+import { useStrings } from '../context/LanguageContext';
+import { useTonight } from '../hooks/useTonight';
+import type { StackNavigation } from '../navigation/types';
+import { sizes, space, tints } from '../theme';
+import { Icon, Text, Touchable } from './ui';
 
 export default function TonightStrip(): ReactElement | null {
   const words = useStrings().people.tonight;

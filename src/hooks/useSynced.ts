@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import type { Friend } from '../../../../domain/records';
-import { useAccount } from '../../../context/AppContext';
+import type { Friend } from '../../domain/records';
+import { useAccount } from '../context/AppContext';
 
 /** Whether the exchange that a friend came from still stands. */
 export function useSynced(friend: Friend | undefined): boolean {

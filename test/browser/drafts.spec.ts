@@ -1,0 +1,101 @@
+import { aFriend, aShop } from '../support/wireRecords';
+import { expect, test, type Phone } from './support';
+import { button, field, heading, row, shown } from './support/people';
+
+const stored = async (phone: Phone) => JSON.stringify(await phone.storage());
+
+async function killOnceStored(phone: Phone, text: string) {
+  await expect.poll(() => stored(phone)).toContain(text);
+  await phone.relaunch();
+}
+
+test('leaving a form asks first only if it has changes, and Discard leaves nothing behind', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await button(page, 'Add friend').tap();
+  await field(page, 'Nickname').fill('み');
+  await field(page, 'Nickname').fill('');
+  await button(page, 'Show hidden memo').tap();
+  await button(page, 'Back').tap();
+
+  await button(page, 'Add friend').tap();
+  await field(page, 'Nickname').fill('みさき');
+  await button(page, 'Back').tap();
+  await expect(heading(page, 'Discard your changes?')).toBeVisible();
+  await phone.expectAccessible();
+  await button(page, 'Keep editing').tap();
+  await expect(field(page, 'Nickname')).toHaveValue('みさき');
+  await button(page, 'Back').tap();
+  await button(page, 'Discard').tap();
+  await expect(heading(page, 'People')).toBeVisible();
+  expect(await stored(phone)).not.toContain('みさき');
+});
+
+test('after a kill, People leads back to the half-written form, its hidden memo still locked', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await button(page, 'Add friend').tap();
+  await field(page, 'Nickname').fill('みさき');
+  await field(page, 'Hobbies').fill('三味線');
+  await button(page, 'Show hidden memo').tap();
+  await field(page, 'Hidden memo').fill('千円借りた');
+  await killOnceStored(phone, '千円借りた');
+
+  await expect(shown(page, 'You hadn’t finished “みさき”.')).toBeVisible();
+  await button(page, 'Continue').tap();
+  await expect(field(page, 'Nickname')).toHaveValue('みさき');
+  await expect(button(page, 'Remove 三味線')).toBeVisible();
+  await expect(field(page, 'Hidden memo')).toHaveCount(0);
+  expect(await page.content()).not.toContain('千円借りた');
+
+  await button(page, 'Save').tap();
+  await expect(heading(page, 'みさき')).toBeVisible();
+  await button(page, 'Show hidden memo').tap();
+  await expect(shown(page, '千円借りた')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(shown(page, '1 familiar face')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeHidden();
+});
+
+test('an encounter finished the next day keeps the night on which it was begun', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    records: { friends: [aFriend()], shops: [aShop()] },
+    time: '2027-01-08T01:30+09:00',
+  });
+  const { page } = phone;
+  await row(page, 'がく').tap();
+  await button(page, 'Add encounter').tap();
+  await field(page, 'Note').fill('転職したらしい');
+  await page.clock.fastForward('20:00:00');
+  await killOnceStored(phone, '転職したらしい');
+
+  await button(page, 'Continue').tap();
+  await expect(field(page, 'Note')).toHaveValue('転職したらしい');
+  await expect(button(page, 'Date: Thu, Jan 7, 2027')).toBeVisible();
+});
+
+test('a full disk says so and keeps the form, which saves once there is room', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.setSwitch('diskFull', true);
+  await button(page, 'Add friend').tap();
+  await field(page, 'Nickname').fill('みさき');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toContainText('storage may be full');
+  await expect(field(page, 'Nickname')).toHaveValue('みさき');
+
+  await phone.setSwitch('diskFull', false);
+  await button(page, 'Save').tap();
+  await expect(heading(page, 'みさき')).toBeVisible();
+  expect(await page.getByRole('alert').count()).toBe(0);
+  await phone.relaunch();
+  await expect(shown(page, '1 familiar face')).toBeVisible();
+});
