@@ -47,14 +47,16 @@ function nearestFirst(
     .map(({ shop }) => shop);
 }
 
-/** Tonight's shop, then by the last night on which someone was met there or it was saved. */
+/** Tonight's shop, then by the last night on which someone was met there, or else it was saved. */
 function recentAmong(book: Book, shops: readonly Shop[], tonight: Shop | undefined): Shop[] {
   return shops
-    .map((shop) => {
-      const saved = nightOf(Date.parse(shop.createdAt ?? shop.updatedAt));
-      const met = lastNightOf(book.regularsAt(shop.id)) ?? saved;
-      return { shop, night: met > saved ? met : saved, current: Number(shop === tonight) };
-    })
+    .map((shop) => ({
+      shop,
+      current: Number(shop === tonight),
+      night:
+        lastNightOf(book.regularsAt(shop.id)) ??
+        nightOf(Date.parse(shop.createdAt ?? shop.updatedAt)),
+    }))
     .sort((a, b) => b.current - a.current || compareText(b.night, a.night))
     .slice(0, RECENT_SHOPS)
     .map(({ shop }) => shop);

@@ -13,7 +13,17 @@ export function streetOf(address: string): string {
   return address.replace(PREFECTURE, '').replace(CITY, '') || address;
 }
 
-const PHONE_NUMBER = /\+?\d[\d\s().\-‐‑–—―−ー]*\d/;
+const GAP = '[\\s().\\-‐‑–—―−ー]*';
+const digits = (count: string): string => `(?:${GAP}\\d){${count}}`;
+/** International, mobile, landline or local. Their lengths keep a "17時から" from being dialled too. */
+const PHONE_NUMBER = new RegExp(
+  [
+    `\\+${digits('7,15')}`,
+    `0[25-9]0${digits('8')}`,
+    `0${digits('9')}(?!\\d)`,
+    `\\d${digits('5,')}`,
+  ].join('|'),
+);
 
 /** The link that dials the first number in what the user typed, if there is one. */
 export function callLink(phone: string): string | undefined {

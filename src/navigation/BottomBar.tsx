@@ -3,11 +3,10 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { TabBar } from '../components/ui';
+import { DOUBLE_TAP_MS, TabBar } from '../components/ui';
 import { useAccount, useServices } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
 import { useAddedYou } from '../hooks/useAddedYou';
-import { DOUBLE_TAP_MS } from '../hooks/useSingleTap';
 import { showsTabBar } from './routes';
 import { TABS } from './tabs';
 

@@ -61,6 +61,7 @@ export { useMenu, type MenuItem } from './overlays/useMenu';
 export { useFailureToast, useToast } from './overlays/useToast';
 
 export { usePress } from './controls/usePress';
+export { DOUBLE_TAP_MS, useSingleTap } from './controls/useSingleTap';
 export { useAnnouncement } from './text/useAnnouncement';
 export { TabBarShown } from './layout/TabBarShown';
 export { useLargeText } from './layout/useLargeText';

@@ -15,6 +15,8 @@ export const hereNow = {
     denied: 'Location is off',
   },
   countrywide: 'Across Japan',
+  noSignal: 'Offline: your shops only',
+  nearest: (count: number): string => `Nearest ${count}`,
   lookAgain: 'Update my position',
   narrow: 'Narrow by name',
   search: 'Search by name',
@@ -41,6 +43,7 @@ export const hereNow = {
     title: 'Find it by name',
     message: 'Type two or more characters of its name or reading.',
   },
+  elsewhere: 'Somewhere else? Search by name above.',
   offline: {
     title: 'Search needs a connection',
     message: 'You can still enter this place yourself.',

@@ -16,6 +16,8 @@ export const hereNow: Strings['hereNow'] = {
     denied: '位置情報がオフです',
   },
   countrywide: '全国から検索',
+  noSignal: 'オフライン：登録済みのみ',
+  nearest: (count) => `近い順に${count}件`,
   lookAgain: '現在地を更新',
   narrow: '店名で絞り込む',
   search: '店名で検索',
@@ -38,6 +40,7 @@ export const hereNow: Strings['hereNow'] = {
   slow: '地下や屋内では時間がかかることがあります。店名でも検索できます。',
   searching: '検索しています…',
   typeToSearch: { title: '店名で探せます', message: '店名かよみがなを2文字以上入力してください。' },
+  elsewhere: 'ほかのお店は店名で検索できます',
   offline: { title: '検索には通信が必要です', message: '自分で入力すれば、圏外でも登録できます。' },
   nothingNearby: (besidesMine) => ({
     title: besidesMine ? 'ほかのお店は見つかりません' : '近くにお店が見つかりません',
@@ -45,7 +48,7 @@ export const hereNow: Strings['hereNow'] = {
   }),
   noMatchNearby: {
     title: `${reach}には見つかりません`,
-    message: '範囲を広げると見つかることがあります。',
+    message: '範囲を広げて探せます。',
   },
   noMatch: {
     title: '見つかりませんでした',

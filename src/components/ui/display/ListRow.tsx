@@ -34,6 +34,8 @@ export interface ListRowProps extends Pick<
   chevron?: boolean;
   /** A control of its own, beside the row's target. */
   control?: ReactNode;
+  /** Runs the whole width, beneath the row's target and its control. */
+  beneath?: ReactNode;
   disabled?: boolean;
   onPress?: PressHandler;
   /** Further lines, beneath the others. */
@@ -55,6 +57,7 @@ export default function ListRow({
   trailing,
   chevron,
   control,
+  beneath,
   onPress,
   children,
   ...target
@@ -103,7 +106,7 @@ export default function ListRow({
   const body = [styles.body, control ? styles.besideControl : undefined];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, beneath ? styles.wrapping : undefined]}>
       {onPress ? (
         <Touchable onPress={onPress} style={body} pressedStyle={styles.pressed} {...target}>
           {content}
@@ -114,6 +117,7 @@ export default function ListRow({
         </View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
+      {beneath ? <View style={styles.beneath}>{beneath}</View> : null}
       <View style={styles.divider} />
     </View>
   );
@@ -137,6 +141,12 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   end: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, maxWidth: '35%' },
   control: { maxWidth: '45%', paddingRight: space.lg, paddingVertical: space.sm },
+  beneath: {
+    width: '100%',
+    marginTop: -space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
   // Just outside the row, so that `Rows` clips the last one.
   divider: {
     position: 'absolute',

@@ -1,7 +1,8 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../../theme';
+import AboveTabBar from './AboveTabBar';
 import FormScrollView from './FormScrollView';
 import PullToRefresh from './PullToRefresh';
 import { TabBarShown } from './TabBarShown';
@@ -32,11 +33,13 @@ export default function Screen({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const bottom = useContext(TabBarShown) ? 0 : insets.bottom;
+  const overTabBar = useContext(TabBarShown);
+  const bottom = overTabBar ? 0 : insets.bottom;
   const [underStatusBar, setUnderStatusBar] = useState(false);
   // A page scrolls on beneath the home bar; a footer or a list stops short of it.
   const scrollsToEdge = variant !== 'list' && !footer;
   const Scroller = variant === 'page' ? ScrollView : FormScrollView;
+  const Pinned = overTabBar ? AboveTabBar : Fragment;
 
   return (
     <View
@@ -68,7 +71,11 @@ export default function Screen({
             {scrollsToEdge && <View style={{ height: bottom }} />}
           </Scroller>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <Pinned>
+            <View style={styles.footer}>{footer}</View>
+          </Pinned>
+        ) : null}
       </KeyboardAvoidingView>
       {underStatusBar && <View style={[styles.statusBar, { height: insets.top }]} />}
     </View>

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { colors, shadows, space, surfaces, tints } from '../../../theme';
+import { DOUBLE_TAP_MS } from '../controls/useSingleTap';
 import TextButton from '../controls/TextButton';
 import { tintIcons } from '../display/tintIcons';
 import { useKit } from '../KitContext';
@@ -20,8 +21,16 @@ export default function Toaster(): ReactElement {
   const { overlays, clock } = useKit();
   const { bottom } = useSafeAreaInsets();
   const toast = useStore(overlays, (state) => state.toast);
+  const lift = useStore(overlays, (state) => LIFT + state.toastLift);
   const { message, action, followUp, tint = 'good' } = toast ?? {};
   const stay = action || tint !== 'good' ? READ_AND_ACT_MS : GLANCE_MS;
+
+  // A toast may appear under the thumb, and the second half of a double tap mustn't land on its Undo.
+  const [settled, setSettled] = useState<typeof toast>();
+  useEffect(
+    () => toast?.action && clock.after(DOUBLE_TAP_MS, () => setSettled(toast)),
+    [toast, clock],
+  );
 
   useAnnouncement(message);
   useEffect(
@@ -34,7 +43,11 @@ export default function Toaster(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.stage}>
       {toast && (
         <View
-          style={[styles.toast, !action && styles.passThrough, { marginBottom: bottom + LIFT }]}
+          style={[
+            styles.toast,
+            toast !== settled && styles.passThrough,
+            { marginBottom: bottom + lift },
+          ]}
         >
           <Icon name={tintIcons[tint]} tone={tints[tint].tone} />
           <View style={styles.body}>

@@ -22,10 +22,12 @@ interface OverlayState {
   sheets: readonly string[];
   prompt?: Prompt;
   toast?: ToastOptions & { message: string };
+  /** How much higher than usual toasts show. */
+  toastLift: number;
 }
 
 export type Overlays = StoreApi<OverlayState>;
 
 export function createOverlays(): Overlays {
-  return createStore<OverlayState>(() => ({ sheets: [] }));
+  return createStore<OverlayState>(() => ({ sheets: [], toastLift: 0 }));
 }

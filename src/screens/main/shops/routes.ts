@@ -8,8 +8,9 @@ import StaffEditScreen from './edit/StaffEditScreen';
 import HereNowScreen from './hereNow/HereNowScreen';
 import ShopsScreen from './list/ShopsScreen';
 
-/** What a new shop's form starts with. */
+/** What a shop's form starts with. */
 export interface ShopStart {
+  /** Looked up as soon as the form opens. */
   name?: string;
   venue?: Venue;
   position?: Position;

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Shop } from '../../../../../domain/records';
-import { Button, Columns, useMenu, useToast } from '../../../../components/ui';
+import { Button, Columns, useMenu, useSingleTap, useToast } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useSingleTap } from '../../../../hooks/useSingleTap';
 import { useTonight } from '../../../../hooks/useTonight';
 import type { StackNavigation } from '../../../../navigation/types';
 

@@ -4,10 +4,9 @@ import { useStore } from 'zustand';
 import type { Person } from '../../../../../domain/book/filing';
 import { encounterAt } from '../../../../../domain/edits';
 import type { Encounter } from '../../../../../domain/records';
-import { Button, useMenu, useToast } from '../../../../components/ui';
+import { Button, useMenu, useSingleTap, useToast } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useSingleTap } from '../../../../hooks/useSingleTap';
 import { useTonight } from '../../../../hooks/useTonight';
 import type { StackNavigation } from '../../../../navigation/types';
 

@@ -5,6 +5,7 @@ import { Card, Screen, Text } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { useRefresh } from '../../../../hooks/useRefresh';
+import { useTonight } from '../../../../hooks/useTonight';
 import type { ScreenProps } from '../../../../navigation/types';
 import CheckInBar from './CheckInBar';
 import ContactCard from './ContactCard';
@@ -16,6 +17,8 @@ export default function ShopDetailScreen({ route }: ScreenProps<'ShopDetail'>): 
   const { fields } = useStrings();
   const refresh = useRefresh();
   const shop = useBook().shop(route.params.id);
+  // At the counter it is the names that are needed first, not the way there.
+  const here = useTonight().shop === shop;
   if (!shop) return <RecordGone kind="shops" id={route.params.id} />;
 
   return (
@@ -26,9 +29,10 @@ export default function ShopDetailScreen({ route }: ScreenProps<'ShopDetail'>): 
       footer={<CheckInBar shop={shop} />}
       onRefresh={refresh}
     >
-      <ContactCard shop={shop} />
+      {!here && <ContactCard shop={shop} />}
       <RegularsCard shopId={shop.id} />
       <StaffCard shopId={shop.id} />
+      {here && <ContactCard shop={shop} />}
       {shop.memo !== '' && (
         <Card title={fields.memo} icon="document-text-outline">
           <Text selectable>{shop.memo}</Text>

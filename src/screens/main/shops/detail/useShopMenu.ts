@@ -30,7 +30,7 @@ export function useShopMenu({ id, name }: Shop): () => void {
       title,
       message: `${words.question(encounters)}\n\n${words.message}`,
       choices: [
-        { value: 'keep', title: words.keep, variant: 'danger' },
+        { value: 'keep', title: words.keep },
         { value: 'drop', title: words.drop, variant: 'danger' },
       ],
     });

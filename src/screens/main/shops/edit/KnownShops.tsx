@@ -38,7 +38,7 @@ export default function KnownShops({
     <Card rows>
       <SectionBand title={lookup.known} />
       {known.slice(0, SHOWN).map((shop) => (
-        <ShopRow key={shop.id} icon="star" shop={shop} onPress={() => onPress(shop)} />
+        <ShopRow key={shop.id} starred shop={shop} onPress={() => onPress(shop)} />
       ))}
     </Card>
   );

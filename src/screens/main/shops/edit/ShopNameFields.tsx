@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { LIMITS } from '../../../../../domain/fields';
 import type { Position } from '../../../../../domain/geo';
@@ -30,7 +30,7 @@ export default function ShopNameFields({ form, id, saved, start, onKnown }: Prop
   const { fields, hereNow, shops } = useStrings();
   const { locator } = useServices();
   const book = useBook();
-  const picked = useRef(start.venue);
+  const [picked, setPicked] = useState(start.venue);
   // Someone who chose to enter a shop by hand has just seen what its name finds.
   const [text, setText] = useState(start.hereOn ? '' : (start.name ?? ''));
   const [lastFix, setLastFix] = useState<Position>();
@@ -43,16 +43,16 @@ export default function ShopNameFields({ form, id, saved, start, onKnown }: Prop
   function fill(venue: Venue): void {
     const { lat, lng, placeId, ...typed } = form.getValues();
     const values = { ...typed, lat: lat ?? undefined, lng: lng ?? undefined };
-    const filled = filledFrom(venue, values, { saved, picked: picked.current });
+    const filled = filledFrom(venue, values, { saved, picked });
     for (const field of VENUE_FIELDS) form.setValue(field, filled[field] ?? null);
     form.clearErrors(VENUE_FIELDS);
-    picked.current = venue;
+    setPicked(venue);
     setText('');
     Keyboard.dismiss();
   }
 
   function hint(): string {
-    if (!isVenueText(text)) return shops.lookup.idle;
+    if (!isVenueText(text)) return picked ? shops.lookup.filled : shops.lookup.idle;
     if (lookup.isFetching) return hereNow.searching;
     if (lookup.isError) return hereNow.offline.title;
     return matches.length > 0 ? shops.lookup.found : shops.lookup.none;

@@ -26,6 +26,8 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
     radius: nearby ? NEARBY_RADIUS : undefined,
   });
 
+  const reach = !nearby && isVenueText(text) ? words.countrywide : words.status[fix.status];
+
   function type(typed: string): void {
     setText(typed);
     if (!isVenueText(typed)) setWidened(false);
@@ -42,7 +44,7 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
       header={
         <Header
           title={words.title}
-          subtitle={!nearby && isVenueText(text) ? words.countrywide : words.status[fix.status]}
+          subtitle={venues.isLoadingError ? words.noSignal : reach}
           onBack={navigation.goBack}
           actions={<IconButton icon="locate-outline" label={words.lookAgain} onPress={refresh} />}
         >
@@ -63,7 +65,7 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
       }
     >
       <PlaceList
-        fix={fix}
+        position={position}
         text={text}
         venues={venues.data}
         above={<LocationNotice padded status={fix.status} onRetry={lookAgain} />}

@@ -1,37 +1,38 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import type { Position } from '../../../../../domain/geo';
 import {
   distanceTo,
   ownShopsHere,
   placeSections,
-  type PlaceHeading,
+  type PlaceSection,
 } from '../../../../../domain/hereNow';
 import type { Shop } from '../../../../../domain/records';
+import { NEARBY_GROUP_CAP } from '../../../../../domain/venueSearch';
 import type { Venue } from '../../../../../domain/wire/venue';
 import { PullToRefresh, SectionBand } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { useTonight } from '../../../../hooks/useTonight';
-import type { Fix } from '../../../../store/locate';
 import ShopRow from '../ShopRow';
 import { useOpenShop } from '../useOpenShop';
 import VenueRow from '../venues/VenueRow';
 
-type Entry = PlaceHeading | Shop | Venue;
+type Entry = PlaceSection | Shop | Venue;
 
 function keyOf(entry: Entry): string {
-  if (typeof entry === 'string') return entry;
+  if ('heading' in entry) return entry.heading;
   return 'id' in entry ? entry.id : entry.placeId;
 }
 
 function typeOf(entry: Entry): string {
-  if (typeof entry === 'string') return 'heading';
+  if ('heading' in entry) return 'heading';
   return 'id' in entry ? 'shop' : 'venue';
 }
 
 interface Props {
-  fix: Fix;
+  position: Position | undefined;
   text: string;
   venues: readonly Venue[] | undefined;
   above: ReactElement;
@@ -43,7 +44,7 @@ interface Props {
 
 /** The user's own shops, where a tap checks in, and then the venues. */
 export default function PlaceList({
-  fix: { position },
+  position,
   text,
   venues,
   above,
@@ -51,7 +52,7 @@ export default function PlaceList({
   onVenue,
   onRefresh,
 }: Props): ReactElement {
-  const { headings } = useStrings().hereNow;
+  const { headings, nearest } = useStrings().hereNow;
   const account = useAccount();
   const book = useBook();
   const { shop: tonight } = useTonight();
@@ -64,9 +65,9 @@ export default function PlaceList({
   );
   const entries = useMemo(
     () =>
-      placeSections(book, own, venues ?? []).flatMap(({ heading, places }): Entry[] => [
-        heading,
-        ...places,
+      placeSections(book, own, venues ?? []).flatMap((section): Entry[] => [
+        section,
+        ...section.places,
       ]),
     [book, own, venues],
   );
@@ -78,10 +79,18 @@ export default function PlaceList({
   }
 
   function drawEntry(entry: Entry): ReactElement {
-    if (typeof entry === 'string') return <SectionBand {...headings[entry]} />;
+    if ('heading' in entry) {
+      const capped = entry.places.length === NEARBY_GROUP_CAP;
+      return (
+        <SectionBand
+          note={capped ? nearest(NEARBY_GROUP_CAP) : undefined}
+          {...headings[entry.heading]}
+        />
+      );
+    }
     const distance = distanceTo(entry, position);
     return 'id' in entry ? (
-      <ShopRow icon="star" shop={entry} distance={distance} onPress={() => checkIn(entry)} />
+      <ShopRow starred shop={entry} distance={distance} onPress={() => checkIn(entry)} />
     ) : (
       <VenueRow venue={entry} distance={distance} onPress={() => onVenue(entry)} />
     );

@@ -1,7 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Venue } from '../../../../../domain/wire/venue';
-import { Button, EmptyState, ErrorState, LoadingState, Stack } from '../../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Stack,
+  Text,
+} from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useRetryOnReconnect } from '../../../../hooks/useRetryOnReconnect';
 import { useVenueCredits } from '../../../../hooks/useVenueCredits';
@@ -43,7 +50,14 @@ export default function SearchOutcome({
     if (status === 'asking' || status === 'locating')
       return <LoadingState message={words.locating} />;
     if (status === 'slow') return <LoadingState message={words.slow} />;
-    return <EmptyState icon="search-outline" tint="neutral" {...words.typeToSearch} />;
+    if (!listed) return <EmptyState icon="search-outline" tint="neutral" {...words.typeToSearch} />;
+    return (
+      <Stack padded>
+        <Text preset="small" tone="secondary" centered>
+          {words.elsewhere}
+        </Text>
+      </Stack>
+    );
   }
 
   const widen = named && nearby && (

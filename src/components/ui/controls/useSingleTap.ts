@@ -1,11 +1,11 @@
 import { useRef } from 'react';
-import { useServices } from '../context/AppContext';
+import { useKit } from '../KitContext';
 
 export const DOUBLE_TAP_MS = 500;
 
 /** For a control that its own tap turns into another: the second half of a double tap does nothing. */
 export function useSingleTap(): (onPress: () => unknown) => unknown {
-  const { clock } = useServices();
+  const { clock } = useKit();
   const resting = useRef(false);
   return (onPress) => {
     if (resting.current) return undefined;
