@@ -38,16 +38,19 @@ const PLACES = new Map(
 const SMALL = 'ぁぃぅぇぉゕゖっゃゅょゎ';
 const LARGE = 'あいうえおかけつやゆよわ';
 const VOICING_MARKS = '\u3099\u309a';
-const KATAKANA = /[ァ-ヶヽヾ]/g;
+const KATAKANA = /[ァ-ヶヽヾ]+/g;
 const KATAKANA_OFFSET = 0x60;
 const GAPS = /[ \t・]/g;
 const READING = /^[ぁ-ゖ\u3099-ゞァ-ヾ･-ﾟ \u00a0\u3000]*$/;
 
 /** Unlike wanakana's, this keeps ー, so that ビール and びーる fold alike. */
 export function toHiragana(text: string): string {
-  return text.replace(KATAKANA, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
-  );
+  return text.replace(KATAKANA, (run) => {
+    let hiragana = '';
+    for (let at = 0; at < run.length; at++)
+      hiragana += String.fromCharCode(run.charCodeAt(at) - KATAKANA_OFFSET);
+    return hiragana;
+  });
 }
 
 /** Removes what a search ignores: width, case, hiragana against katakana, spaces and ・. */

@@ -26,18 +26,30 @@ function hepburnReadings(word: string): string[] {
 }
 
 /** People leave long vowels out (`yuki`, `haiboru`) or double them (`biiru`). */
-function withLooseVowels(kana: string): string {
-  return [...kana]
-    .map((char, index) => (index > 0 && 'あいうえお'.includes(char) ? `[${char}ー]` : char))
-    .join('[ーう]?');
+function withLooseVowel(kana: string): string {
+  return `[ーう]?${'あいうえお'.includes(kana) ? `[${kana}ー]` : kana}`;
 }
 
-/** Regular expressions for the hiragana that a folded, perhaps half-typed, word may stand for. */
-export function kanaPatterns(word: string): string[] {
-  if (!SPELLABLE.test(word)) return [];
-  const spellings = completions(word)
+/** Spellings that start alike share that start, since Hermes tries each alternative at each place. */
+function anyOf(spellings: string[], from = 0): string {
+  const kanas = [...new Set(spellings.map((spelling) => spelling.charAt(from)))];
+  if (kanas.includes('')) return '';
+  const branches = kanas.map((kana) => {
+    const goingOn = spellings.filter((spelling) => spelling[from] === kana);
+    return (from > 0 ? withLooseVowel(kana) : kana) + anyOf(goingOn, from + 1);
+  });
+  return `(?:${branches.join('|')})`;
+}
+
+/** Matches the hiragana that a folded, perhaps half-typed, word may stand for. */
+export function kanaPattern(word: string): RegExp | undefined {
+  if (!SPELLABLE.test(word)) return undefined;
+  const romaji = completions(word)
     .flatMap(hepburnReadings)
     // On a keyboard, `nn` is one ん.
-    .flatMap((romaji) => [toKana(romaji), toKana(romaji.replaceAll('nn', 'ん'))]);
-  return [...new Set(spellings)].filter((kana) => ALL_KANA.test(kana)).map(withLooseVowels);
+    .flatMap((reading) => [reading, reading.replaceAll('nn', 'ん')]);
+  const spellings = [...new Set(romaji)]
+    .map((one) => toKana(one))
+    .filter((kana) => ALL_KANA.test(kana));
+  return spellings.length > 0 ? new RegExp(anyOf(spellings)) : undefined;
 }

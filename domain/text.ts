@@ -1,7 +1,7 @@
 import stringify from 'safe-stable-stringify';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
-const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
 export function cleanText(text: string): string {
   return text.replace(UNSTORABLE, '').trim();

@@ -1,6 +1,6 @@
 import { isAlive, livingHome } from '../alive';
 import type { Changes, Shop, Staff } from '../records';
-import { search, searchable } from '../search';
+import { createSearch, searchable } from '../search';
 import { personClues, searchableBy, staffClues, type StaffAtShop } from './clues';
 import { byFiling, filingOf, personOf, type Person } from './filing';
 import { createTables, type Tables } from './tables';
@@ -38,9 +38,11 @@ export interface BookKeeper {
 export function createBookKeeper(): BookKeeper {
   const tables = createTables();
   const { records } = tables;
+  /** These read one friend or shop alone, so no encounter disturbs them. */
+  const ownViews = createViews();
   const views = createViews();
 
-  const filedPerson = views.ofEach((id) => {
+  const filedPerson = ownViews.ofEach((id) => {
     const friend = records.friends.get(id);
     return friend && personOf(friend);
   });
@@ -48,8 +50,8 @@ export function createBookKeeper(): BookKeeper {
     const home = livingHome(records.friends, id);
     return home && filedPerson(home.id);
   };
-  const people = views.sorted(() => records.friends.keys(), person, byFiling);
-  const linked = views.ofAll(
+  const people = ownViews.sorted(() => records.friends.keys(), person, byFiling);
+  const linked = ownViews.ofAll(
     () =>
       new Map(
         people()
@@ -59,7 +61,7 @@ export function createBookKeeper(): BookKeeper {
   );
 
   const shop: Book['shop'] = (id) => livingHome(records.shops, id);
-  const shopEntries = views.sorted(
+  const shopEntries = ownViews.sorted(
     () => records.shops.keys(),
     (id: string) => {
       const home = shop(id);
@@ -73,7 +75,8 @@ export function createBookKeeper(): BookKeeper {
     },
     byFiling,
   );
-  const shops = views.ofAll(() => shopEntries().map(({ item }) => item));
+  const shops = ownViews.ofAll(() => shopEntries().map(({ item }) => item));
+  const shopSearch = ownViews.ofAll(() => createSearch(shopEntries()));
 
   const visitsOf = views.ofEach((id) =>
     tables
@@ -101,10 +104,12 @@ export function createBookKeeper(): BookKeeper {
     const found = person(id);
     return found && searchableBy(found, personClues(found, visitsOf(id)));
   });
-  const personEntries = views.ofAll(() =>
-    people()
-      .map(({ id }) => personEntry(id))
-      .filter((entry) => entry !== undefined),
+  const personSearch = views.ofAll(() =>
+    createSearch(
+      people()
+        .map(({ id }) => personEntry(id))
+        .filter((entry) => entry !== undefined),
+    ),
   );
   const staffEntriesAt = views.ofEach((id) => {
     const at = shop(id);
@@ -114,7 +119,9 @@ export function createBookKeeper(): BookKeeper {
         )
       : [];
   });
-  const staffEntries = views.ofAll(() => shops().flatMap(({ id }) => staffEntriesAt(id)));
+  const staffSearch = views.ofAll(() =>
+    createSearch(shops().flatMap(({ id }) => staffEntriesAt(id))),
+  );
 
   const book: Book = {
     tables,
@@ -126,14 +133,16 @@ export function createBookKeeper(): BookKeeper {
     regularsAt,
     staffAt,
     personLinkedTo: (profileId) => linked().get(profileId),
-    findPeople: (query) => search(query, personEntries()),
-    findStaff: (query) => search(query, staffEntries()),
-    findShops: (query) => search(query, shopEntries()),
+    findPeople: (query) => personSearch()(query),
+    findStaff: (query) => staffSearch()(query),
+    findShops: (query) => shopSearch()(query),
   };
 
   return {
     apply(changes) {
-      views.forget(tables.apply(changes));
+      const { changed, related } = tables.apply(changes);
+      ownViews.forget(changed);
+      views.forget(related);
       return { ...book };
     },
     *prepare() {

@@ -38,20 +38,23 @@ const TRAIT_FIELDS = [...MAIN_FIELDS, 'appearance'] as const;
 const RANKS_FIRST: ReadonlySet<ClueField> = new Set(MAIN_FIELDS);
 
 function traitClues(traits: Partial<Traits>): Clue[] {
-  return TRAIT_FIELDS.flatMap((field) =>
-    [traits[field] ?? []].flat().map((text) => ({ field, text })),
-  );
+  const clues: Clue[] = [];
+  for (const field of TRAIT_FIELDS) {
+    const value = traits[field] ?? [];
+    if (typeof value === 'string') clues.push({ field, text: value });
+    else for (const text of value) clues.push({ field, text });
+  }
+  return clues;
 }
 
 export function personClues(person: Person, visits: readonly Visit[]): Clue[] {
-  const shops = new Set(visits.flatMap(({ shop }) => shop ?? []));
-  return [
-    ...traitClues(person),
-    ...(person.friend.published ? traitClues(notedTraits(person.friend)) : []),
-    { field: 'memo', text: person.memo },
-    ...visits.map(({ encounter }): Clue => ({ field: 'note', text: encounter.note })),
-    ...[...shops].flatMap(shopClues),
-  ];
+  const clues = traitClues(person);
+  if (person.friend.published) clues.push(...traitClues(notedTraits(person.friend)));
+  clues.push({ field: 'memo', text: person.memo });
+  for (const { encounter } of visits) clues.push({ field: 'note', text: encounter.note });
+  for (const shop of new Set(visits.map((visit) => visit.shop)))
+    if (shop) clues.push(...shopClues(shop));
+  return clues;
 }
 
 export function staffClues({ staff, shop }: StaffAtShop): Clue[] {

@@ -1,11 +1,15 @@
 import { fateOf } from '../alive';
 import type { Changes, Encounter, Friend, Kind, RecordOf, Shop, Staff } from '../records';
-import { sameValue } from '../text';
 
 export type Records = { readonly [K in Kind]: ReadonlyMap<string, RecordOf[K]> };
 
-/** The friends and shops that a change may show on. A deletion or merge can reach any of them. */
-export type Touched = ReadonlySet<string> | 'everything';
+/** The ids of the friends and shops that a change may show on. */
+export interface Touched {
+  /** Those with a new version, or perhaps a new fate. */
+  changed: ReadonlySet<string>;
+  /** Those too whose encounters or staff changed, or lead to one that did. */
+  related: ReadonlySet<string>;
+}
 
 /** Every record of an account, deleted ones included, with the ways from one to another. */
 export interface Tables {
@@ -13,8 +17,8 @@ export interface Tables {
   /** The ids of the friends or shops that are merged into this one. */
   sourcesOf(id: string): readonly string[];
   /** Of a friend or at a shop, and of those merged into it. */
-  encountersOf(id: string): Encounter[];
-  staffOf(shopId: string): Staff[];
+  encountersOf(id: string): readonly Encounter[];
+  staffOf(shopId: string): readonly Staff[];
   apply(changes: Changes): Touched;
 }
 
@@ -41,20 +45,20 @@ export function createTables(): Tables {
   const staff: Groups<Staff> = new Map();
   const sources: Groups<string> = new Map();
   const homes = new Map<string, string>();
-  const mergeTargets = new Set<string>();
+  /** Both sides of every merge seen, also of one since undone. */
+  const inMerges = new Set<string>();
 
   const sourcesOf = (id: string): readonly string[] => sources.get(id) ?? [];
 
-  function withMerged<T>(groups: Groups<T>, id: string): T[] {
-    return (groups.get(id) ?? []).concat(
-      ...sourcesOf(id).map((source) => groups.get(source) ?? []),
-    );
+  function withMerged<T>(groups: Groups<T>, id: string): readonly T[] {
+    const own = groups.get(id) ?? [];
+    const merged = sources.get(id)?.flatMap((source) => groups.get(source) ?? []);
+    return merged ? own.concat(merged) : own;
   }
 
   function traceMerges(table: ReadonlyMap<string, Friend | Shop>): void {
     for (const { id, mergedInto } of table.values()) {
       if (!mergedInto) continue;
-      mergeTargets.add(mergedInto);
       const home = fateOf(table, id)?.home.id ?? id;
       if (home === id) continue;
       homes.set(id, home);
@@ -63,19 +67,17 @@ export function createTables(): Tables {
   }
 
   function apply(changes: Changes): Touched {
-    const touched = new Set<string>();
-    const touch = (id: string): unknown => touched.add(homes.get(id) ?? id);
-    let fatesChanged = false;
+    const changed = new Set<string>();
+    const related = new Set<string>();
+    let mergesChanged = false;
 
     function putParent<T extends Friend | Shop>(table: Map<string, T>, record: T): void {
-      const before = table.get(record.id);
-      table.set(record.id, record);
-      if (record.deletedAt || (before ? before.deletedAt : mergeTargets.has(record.id))) {
-        fatesChanged ||= !sameValue(before, record);
-      }
-      touch(record.id);
-      for (const { friendId, shopId } of withMerged(encounters, record.id))
-        [friendId, shopId].forEach(touch);
+      const { id, deletedAt, mergedInto } = record;
+      if (mergedInto) inMerges.add(id).add(mergedInto);
+      if (inMerges.has(id) && (deletedAt || !table.has(id) || table.get(id)?.deletedAt))
+        mergesChanged = true;
+      table.set(id, record);
+      changed.add(id);
     }
 
     function putChild<T extends Staff | Encounter>(
@@ -88,12 +90,12 @@ export function createTables(): Tables {
       if (before) {
         for (const id of parentIds(before)) {
           leave(groups, id, before);
-          touch(id);
+          related.add(id);
         }
       }
       for (const id of parentIds(record)) {
         join(groups, id, record);
-        touch(id);
+        related.add(id);
       }
     }
 
@@ -101,11 +103,19 @@ export function createTables(): Tables {
     changes.shops?.forEach((shop) => putParent(records.shops, shop));
     changes.staff?.forEach((member) => putChild(records.staff, staff, member));
     changes.encounters?.forEach((encounter) => putChild(records.encounters, encounters, encounter));
-    if (!fatesChanged) return touched;
 
-    [sources, homes, mergeTargets].forEach((index) => index.clear());
-    [records.friends, records.shops].forEach(traceMerges);
-    return 'everything';
+    if (mergesChanged) {
+      [sources, homes].forEach((index) => index.clear());
+      [records.friends, records.shops].forEach(traceMerges);
+      inMerges.forEach((id) => changed.add(id));
+    }
+    for (const id of changed) {
+      related.add(id);
+      for (const { friendId, shopId } of withMerged(encounters, id))
+        related.add(friendId).add(shopId);
+    }
+    for (const [id, home] of homes) if (related.has(id)) related.add(home);
+    return { changed, related };
   }
 
   return {

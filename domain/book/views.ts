@@ -1,4 +1,4 @@
-import type { Touched } from './tables';
+type Ids = ReadonlySet<string>;
 
 /** Remembers what was worked out from the tables, until a change touches it. */
 export interface Views {
@@ -12,11 +12,23 @@ export interface Views {
     itemOf: (id: string) => T | undefined,
     compare: (a: NoInfer<T>, b: NoInfer<T>) => number,
   ): () => readonly T[];
-  forget(touched: Touched): void;
+  forget(touched: Ids): void;
+}
+
+/** Hermes takes as long to sort a list that is nearly in order as any other. */
+function mergeSorted<T>(many: T[], few: T[], compare: (a: T, b: T) => number): T[] {
+  const merged: T[] = [];
+  let taken = 0;
+  for (const item of many) {
+    for (let next = few[taken]; next && compare(next, item) < 0; next = few[++taken])
+      merged.push(next);
+    merged.push(item);
+  }
+  return merged.concat(few.slice(taken));
 }
 
 export function createViews(): Views {
-  const forgetters: ((touched: Touched) => void)[] = [];
+  const forgetters: ((touched: Ids) => void)[] = [];
 
   return {
     ofAll<T>(compute: () => T) {
@@ -27,9 +39,7 @@ export function createViews(): Views {
 
     ofEach<T>(compute: (id: string) => T) {
       const views = new Map<string, T>();
-      forgetters.push((touched) =>
-        touched === 'everything' ? views.clear() : touched.forEach((id) => views.delete(id)),
-      );
+      forgetters.push((touched) => views.size > 0 && touched.forEach((id) => views.delete(id)));
       return (id) => {
         let view = views.get(id);
         if (view === undefined) views.set(id, (view = compute(id)));
@@ -44,21 +54,22 @@ export function createViews(): Views {
     ) {
       let list: T[] | undefined;
       const stale = new Set<string>();
-      forgetters.push((touched) =>
-        touched === 'everything' ? (list = undefined) : touched.forEach((id) => stale.add(id)),
-      );
+      forgetters.push((touched) => list && touched.forEach((id) => stale.add(id)));
       return () => {
         if (list && stale.size === 0) return list;
-        const items = list?.filter(({ id }) => !stale.has(id)) ?? [];
+        const kept = list?.filter(({ id }) => !stale.has(id)) ?? [];
+        const redone: T[] = [];
         for (const id of list ? stale : ids()) {
           const item = itemOf(id);
-          if (item?.id === id) items.push(item);
+          if (item?.id === id) redone.push(item);
         }
         stale.clear();
-        return (list = items.sort(compare));
+        return (list = mergeSorted(kept, redone.sort(compare), compare));
       };
     },
 
-    forget: (touched) => forgetters.forEach((forget) => forget(touched)),
+    forget(touched) {
+      if (touched.size > 0) forgetters.forEach((forget) => forget(touched));
+    },
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { excerptOf, matches, search, searchable, termsOf } from '../../domain/search';
+import { createSearch, excerptOf, matches, searchable, termsOf } from '../../domain/search';
 
 test.each([
   ['ういすきー', 'ウイスキー'],
@@ -73,7 +73,7 @@ test('a match in the main text ranks first, and no word spans two texts', () => 
     searchable('drink', ['ワイン']),
     searchable('split', ['ワ', 'イン']),
   ];
-  expect(search('わいん', entries)).toEqual(['drink', 'memo']);
+  expect(createSearch(entries)('わいん')).toEqual(['drink', 'memo']);
 });
 
 test('an excerpt shows the match as it was written', () => {
@@ -83,4 +83,22 @@ test('an excerpt shows the match as it was written', () => {
     match: 'ﾋﾞｰﾙ',
     after: 'を 飲んでいた',
   });
+});
+
+test('what was typed before never changes what a query finds', () => {
+  const keys = [...'たなかんーうｶﾞtankou '];
+  const text = fc.string({ unit: fc.constantFrom(...keys), maxLength: 6 });
+  const typing = fc.array(fc.constantFrom(...keys, 'Backspace'));
+  fc.assert(
+    fc.property(fc.array(fc.tuple(text, text), { minLength: 40 }), typing, (texts, typed) => {
+      const entries = texts.map(([main, other], place) => searchable(place, [main], [other]));
+      const find = createSearch(entries);
+      let query = '';
+      for (const key of typed) {
+        query = key === 'Backspace' ? query.slice(0, -1) : query + key;
+        expect(find(query)).toEqual(createSearch(entries)(query));
+      }
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });
