@@ -1,4 +1,5 @@
-import { TRAITS, type FriendInput, type Traits } from './fields';
+import { unionChips } from './chips';
+import { CHIP_TRAITS, LIMITS, TRAITS, type FriendInput, type Traits } from './fields';
 import type { Patch } from './reconcile';
 import type { Friend } from './records';
 import { isBlank, sameValue } from './text';
@@ -28,6 +29,16 @@ export function notedTraits(friend: Friend): Partial<Traits> {
       ([trait, typed]) => trait in published && !sameValue(typed, published[trait]),
     ),
   );
+}
+
+/** What Friend edit opens with. Noted chips are in their lists, or adding one would replace them. */
+export function editableValues(friend: Friend): FriendInput {
+  const values = shownValues(friend);
+  for (const trait of CHIP_TRAITS) {
+    const both = unionChips(values[trait], friend[trait]);
+    if (both.length <= LIMITS.chips) values[trait] = both;
+  }
+  return values;
 }
 
 /** Nothing if this version is already applied. A value that turned private or empty is kept. */

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { useStrings } from '../context/LanguageContext';
 import { useLock } from '../hooks/useLock';
 import { Card, ListRow, Stack, Text } from './ui';
@@ -14,6 +15,17 @@ interface Props {
 export default function HiddenMemoLock({ problem, children }: Props): ReactElement {
   const { actions, fields, forms } = useStrings();
   const { open, unlock, lock } = useLock();
+
+  // iOS shows a live picture of the app in its switcher, before the app counts as left.
+  useEffect(() => {
+    if (!open) return;
+    const switching = AppState.addEventListener(
+      'change',
+      (state) => state === 'inactive' && lock(),
+    );
+    return () => switching.remove();
+  }, [open, lock]);
+
   return (
     <Card rows>
       <ListRow

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { useRefresh } from '../hooks/useRefresh';
 import { PullToRefresh } from './ui';
 
@@ -7,14 +8,18 @@ import { PullToRefresh } from './ui';
 const NO_ANCHOR = { disabled: true };
 
 interface Props<T> extends FlashListProps<T> {
-  ref?: Ref<FlashListRef<T>>;
+  ref?: RefObject<FlashListRef<T> | null>;
 }
 
 /** A long list of the user's own records, which syncs when it is pulled. */
-export default function RecordList<T>(props: Props<T>): ReactElement {
+export default function RecordList<T>({ ref, ...props }: Props<T>): ReactElement {
   const refresh = useRefresh();
+  const ownRef = useRef<FlashListRef<T>>(null);
+  const list = ref ?? ownRef;
+  useScrollToTop(list);
   return (
     <FlashList
+      ref={list}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_ANCHOR}

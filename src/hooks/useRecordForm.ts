@@ -1,7 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { z } from 'zod';
 import { memoSchema } from '../../domain/fields';
 import { canonical, sameValue } from '../../domain/text';
@@ -35,9 +41,9 @@ export interface RecordForm<Typed extends FieldValues, Parsed> extends Pick<Leav
 }
 
 /** A cleared choice is `null` in a form and missing in a record. */
-function differ(a: FieldValues, b: FieldValues): boolean {
-  return Object.keys({ ...a, ...b }).some(
-    (field) => !sameValue(a[field] ?? null, b[field] ?? null),
+function changesBetween(before: FieldValues, values: FieldValues): [string, unknown][] {
+  return Object.entries(values).filter(
+    ([field, value]) => !sameValue(before[field] ?? null, value ?? null),
   );
 }
 
@@ -57,7 +63,7 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   save,
   onSaved,
 }: Options<Typed, Parsed>): RecordForm<Typed, Parsed> {
-  const { actions, forms } = useStrings();
+  const { actions, fields, forms, problems } = useStrings();
   const { random } = useServices();
   const { drafts } = useAccount();
   const navigation = useNavigation();
@@ -68,12 +74,15 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   const [{ route, key, id, before, start, resolver }] = useState(() => {
     const key = canonical({ name, params: params ?? {} });
     const draft = drafts.read(key, formDraftSchema);
+    // A saved record may have changed since. A new one keeps the night and shop it was begun with.
+    const before = givenId ? initial : { ...initial, ...draft?.before };
+    const typed = draft ? changesBetween(draft.before, draft.values) : [];
     return {
       key,
+      before,
       route: { name, params },
       id: givenId ?? draft?.id ?? random.uuid(),
-      before: { ...initial, ...draft?.before },
-      start: { ...initial, ...draft?.values },
+      start: { ...before, ...Object.fromEntries(typed) },
       resolver: zodResolver(schema.and(hiddenSchema)),
     };
   });
@@ -81,13 +90,15 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
     resolver,
     defaultValues: start as DefaultValues<Typed & Hidden>,
   });
-  const [changed, setChanged] = useState(() => differ(before, start));
+  const [changed, setChanged] = useState(() => changesBetween(before, start).length > 0);
   const { leave, hasLeft } = useLeaveGuard(changed, () => quietly(drafts.discard(key)));
 
-  const onOpen = useEffectEvent(() => changed && toast(forms.restored));
+  const onOpen = useEffectEvent(() =>
+    changed ? toast(forms.restored) : void quietly(drafts.discard(key)),
+  );
   const onChange = useEffectEvent((values: FieldValues) => {
     if (hasLeft()) return;
-    const worthKeeping = differ(before, values);
+    const worthKeeping = changesBetween(before, values).length > 0;
     setChanged(worthKeeping);
     void quietly(
       worthKeeping
@@ -105,12 +116,21 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
 
   async function store({ hiddenMemo, ...values }: Parsed & Hidden): Promise<void> {
     if (hasLeft()) return;
-    saves.current++;
     await save({ id, values: values as Parsed, before, hiddenMemo });
     // The last try's "Couldn't save" may still be showing.
     if (saves.current > 1) toast(actions.saved);
     await leave(() => (onSaved ? onSaved(id) : navigation.goBack()));
   }
 
-  return { form, id, leave, submit: () => form.handleSubmit(store)() };
+  /** Any other field takes the focus and shows its own problem. This one may be locked. */
+  function refuse(errors: FieldErrors): void {
+    if (errors.hiddenMemo) toast(`${fields.hiddenMemo}: ${problems.tooLong}`, { tint: 'danger' });
+  }
+
+  function submit(): Promise<void> {
+    saves.current++;
+    return form.handleSubmit(store, refuse)();
+  }
+
+  return { form, id, leave, submit };
 }

@@ -1,3 +1,4 @@
+import { edit } from '../../domain/reconcile';
 import { aFriend, aShop } from '../support/wireRecords';
 import { expect, test, type Phone } from './support';
 import { button, field, heading, row, shown } from './support/people';
@@ -78,6 +79,43 @@ test('an encounter finished the next day keeps the night on which it was begun',
   await button(page, 'Continue').tap();
   await expect(field(page, 'Note')).toHaveValue('転職したらしい');
   await expect(button(page, 'Date: Thu, Jan 7, 2027')).toBeVisible();
+});
+
+test('a draft of a saved friend opens on what another phone has written since', async ({
+  openPhone,
+}) => {
+  const friend = aFriend({ memo: '古いメモ' });
+  const phone = await openPhone({ records: { friends: [friend] } });
+  const { page } = phone;
+  await row(page, 'がく').tap();
+  await button(page, 'Edit').tap();
+  await field(page, 'Appearance').fill('丸メガネ');
+  const since = { nickname: '岳さん', memo: '新しいメモ' };
+  await phone.account.seed({ friends: [edit('friends', friend, since, Date.now())] });
+  await killOnceStored(phone, '丸メガネ');
+
+  await expect(row(page, '岳さん')).toBeVisible();
+  await button(page, 'Continue').tap();
+  await expect(field(page, 'Appearance')).toHaveValue('丸メガネ');
+  await expect(field(page, 'Memo')).toHaveValue('新しいメモ');
+  await button(page, 'Save').tap();
+  await expect(heading(page, '岳さん')).toBeVisible();
+});
+
+test('a hidden memo that is too long says so while locked, and isn’t cut', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone();
+  const memo = 'あ'.repeat(2001);
+  await button(page, 'Add friend').tap();
+  await field(page, 'Nickname').fill('みさき');
+  await button(page, 'Show hidden memo').tap();
+  await field(page, 'Hidden memo').fill(memo);
+  await button(page, 'Hide hidden memo').tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText(/^Hidden memo: Too long/);
+  await button(page, 'Show hidden memo').tap();
+  await expect(field(page, 'Hidden memo')).toHaveValue(memo);
 });
 
 test('a full disk says so and keeps the form, which saves once there is room', async ({

@@ -43,6 +43,12 @@ test('a linked friend shows Synced, what I had noted, and their changes after a 
   await button(page, 'Refresh').tap();
   await expect(heading(page, '山の岳さん')).toBeVisible();
   await expect(shown(page, 'You noted: 山の人')).toBeVisible();
+
+  await button(page, 'Edit').tap();
+  await field(page, 'Keywords').fill('長野');
+  await button(page, 'Save').tap();
+  await expect(heading(page, '山の岳さん')).toBeVisible();
+  for (const chip of ['建築士', '山の人', '長野']) await expect(shown(page, chip)).toBeVisible();
 });
 
 test('Unlink ends the exchange and leaves the record as it stands', async ({

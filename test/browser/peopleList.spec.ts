@@ -95,6 +95,9 @@ test('a long list keeps its place, and draws only a screenful, while someone is 
   await button(page, 'Back').tap();
   await expect(shown(page, '501 familiar faces')).toBeVisible();
   await expectHeaderAtTop(page, 'た');
+
+  await page.getByRole('tab', { name: 'People' }).tap();
+  await expect(heading(page, 'あ')).toBeInViewport();
 });
 
 test('dragging along the index follows the thumb, and a row with no one leads to the next', async ({

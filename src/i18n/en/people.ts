@@ -70,7 +70,7 @@ export const people = {
     title: 'Edit friend',
     follows: 'Follows their profile.',
     followsNotice:
-      'Marked fields follow their profile. If you change one, yours shows until they next update their profile.',
+      'Marked fields follow their profile. What you type there replaces what you had noted, and shows until they next update it.',
     alreadyKnown: 'Met before?',
     moreNamesakes: (count: number): string => `and ${count} more`,
   },

@@ -66,7 +66,7 @@ export const people: Strings['people'] = {
     title: '飲み友を編集',
     follows: '相手のプロフィールと連携中',
     followsNotice:
-      '「連携中」の項目には相手のプロフィールが反映されます。書き換えた内容は、相手が次にプロフィールを更新するまで表示されます。',
+      '「連携中」の項目には相手のプロフィールが反映されます。書き換えると自分の記録が置き換わり、相手が次に更新するまで表示されます。',
     alreadyKnown: 'もしかして、この人？',
     moreNamesakes: (count) => `ほか${headcount(count)}`,
   },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { NEAR_DAYS, daysUntilBirthday } from '../../../../domain/birthdays';
 import type { Person } from '../../../../domain/book/filing';
@@ -43,7 +44,10 @@ export default memo(function PersonRow({ person, times, children }: Props): Reac
           <Icon name="gift-outline" size="small" tone="accent" label={people.birthdays.near} />
         )
       }
-      onPress={() => navigation.navigate('FriendDetail', { id })}
+      onPress={() => {
+        Keyboard.dismiss();
+        navigation.navigate('FriendDetail', { id });
+      }}
     >
       {children}
     </ListRow>

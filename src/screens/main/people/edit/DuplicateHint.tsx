@@ -3,10 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { likelyFriends } from '../../../../../domain/duplicates';
 import type { Traits } from '../../../../../domain/fields';
 import { partOf, type FormWith } from '../../../../components/formPart';
-import { Card, SectionBand } from '../../../../components/ui';
+import { Card, SectionBand, Text } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
 import { useTonight } from '../../../../hooks/useTonight';
+import { dotted } from '../../../../i18n/dotted';
 import PersonRow from '../PersonRow';
 
 const SHOWN = 2;
@@ -43,9 +44,18 @@ export default function DuplicateHint({ form, id }: Props): ReactElement | null 
         title={words.alreadyKnown}
         note={more > 0 ? words.moreNamesakes(more) : undefined}
       />
-      {namesakes.slice(0, SHOWN).map((person) => (
-        <PersonRow key={person.id} person={person} />
-      ))}
+      {namesakes.slice(0, SHOWN).map((person) => {
+        const shops = dotted(...new Set(book.visitsOf(person.id).map(({ shop }) => shop?.name)));
+        return (
+          <PersonRow key={person.id} person={person}>
+            {shops ? (
+              <Text preset="small" tone="ember" numberOfLines={1}>
+                {shops}
+              </Text>
+            ) : null}
+          </PersonRow>
+        );
+      })}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import {
   friendInputSchema,
   optional,
 } from '../../../../../domain/fields';
-import { shownValues } from '../../../../../domain/published';
+import { editableValues } from '../../../../../domain/published';
 import HiddenMemoField from '../../../../components/HiddenMemoField';
 import MeetingCard from '../../../../components/MeetingCard';
 import TraitFields from '../../../../components/TraitFields';
@@ -37,19 +37,16 @@ export default function FriendEditScreen({
   const homeOf = (id: string): string => book.person(id)?.id ?? id;
   const friend = params.id ? book.tables.records.friends.get(homeOf(params.id)) : undefined;
   const shopId = params.shopId ?? shop?.id;
-  const hints = useProfileHints(friend);
+  const { hints, follows } = useProfileHints(friend);
 
   const { form, id, submit } = useRecordForm({
     id: params.id,
     schema: formSchema,
     initial: friend
-      ? shownValues(friend)
+      ? editableValues(friend)
       : { ...NO_TRAITS, memo: '', meeting: shopId ? { shopId, date: night } : undefined },
     save: ({ values: { meeting, ...values }, before: { meeting: offered, ...before }, ...rest }) =>
-      records.saveFriend(
-        { ...rest, id: homeOf(rest.id), values, before: friend && before },
-        meeting,
-      ),
+      records.saveFriend({ ...rest, id: homeOf(rest.id), values, before }, meeting),
     onSaved: (saved) =>
       friend
         ? navigation.popTo('FriendDetail', { id: saved })
@@ -75,7 +72,7 @@ export default function FriendEditScreen({
           render={({ field }) => <MeetingCard value={field.value} onChange={field.onChange} />}
         />
       )}
-      {hints && <Banner tint="neutral" icon="sync-outline" message={people.edit.followsNotice} />}
+      {follows && <Banner tint="neutral" icon="sync-outline" message={people.edit.followsNotice} />}
       <TraitFields
         form={form}
         hints={hints}

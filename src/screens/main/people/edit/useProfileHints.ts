@@ -5,20 +5,20 @@ import { useStrings } from '../../../../context/LanguageContext';
 import { useSynced } from '../../../../hooks/useSynced';
 import { wordNoted } from '../wordNoted';
 
-/** A hint for each field that follows a linked friend's profile, if any does. */
-export function useProfileHints(
-  friend: Friend | undefined,
-): Partial<Record<Trait, string>> | undefined {
-  const strings = useStrings();
-  const synced = useSynced(friend);
-  const following = TRAITS.filter((trait) => trait in filledTraits(friend?.published));
-  if (!friend || !synced || following.length === 0) return undefined;
+interface ProfileHints {
+  hints: Partial<Record<Trait, string>>;
+  follows: boolean;
+}
 
-  const noted = wordNoted(strings, friend);
-  return Object.fromEntries(
-    following.map((trait) => [
-      trait,
-      `${strings.people.edit.follows}\n${noted[trait] ?? ''}`.trim(),
-    ]),
-  );
+/** Marks the fields that follow a linked friend's profile, and what the user had noted in them. */
+export function useProfileHints(friend: Friend | undefined): ProfileHints {
+  const strings = useStrings();
+  const published = useSynced(friend) ? filledTraits(friend?.published) : {};
+  const following = TRAITS.filter((trait) => trait in published);
+  const noted = friend ? wordNoted(strings, friend) : {};
+  const marks = following.map((trait) => [
+    trait,
+    `${strings.people.edit.follows}\n${noted[trait] ?? ''}`.trim(),
+  ]);
+  return { hints: { ...noted, ...Object.fromEntries(marks) }, follows: following.length > 0 };
 }
