@@ -22,7 +22,11 @@ export default function Segmented<T>({ label, options, value, onChange }: Props<
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length > 2 && styles.tight,
+              selected && styles.selected,
+            ]}
           >
             <Text preset="label" tone={selected ? 'onAccent' : 'secondary'} centered>
               {option.title}
@@ -44,5 +48,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: corners.small,
   },
+  tight: { paddingHorizontal: space.sm },
   selected: { backgroundColor: tones.accent, borderColor: tones.accent },
 });
