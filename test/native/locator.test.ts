@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { locator } from '../../src/device/expo/locator';
+import { isSystemPromptShowing } from '../../src/device/expo/systemPrompt';
 
 jest.mock('expo-location');
 
@@ -41,10 +42,24 @@ test('looking for a recent fix never prompts and never fails', async () => {
 });
 
 test('a fresh fix is accurate enough to tell one bar from the next', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getCurrentPositionAsync.mockResolvedValue(FIX);
 
   expect(await locator.current()).toEqual({ lat: 35.6909, lng: 139.7053 });
   expect(Location.getCurrentPositionAsync.mock.calls).toEqual([
-    [{ accuracy: Location.Accuracy.High }],
+    [{ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }],
   ]);
+});
+
+test('with location off there is no fix, and Android’s offer to turn it on counts as a prompt', async () => {
+  const prompts = [];
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is off'));
+  Location.enableNetworkProviderAsync.mockImplementation(async () => {
+    prompts.push(isSystemPromptShowing());
+    throw new Error('Location is off');
+  });
+
+  await expect(locator.current()).rejects.toThrow('Location is off');
+  expect(prompts).toEqual(Platform.OS === 'android' ? [true] : []);
 });

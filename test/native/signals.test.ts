@@ -45,3 +45,12 @@ test('a system prompt isn’t leaving the app, even one that fails', async () =>
   become('background');
   expect(heard).toEqual([false]);
 });
+
+if (Platform.OS === 'ios') {
+  test('the app switcher counts as leaving, so that a hidden memo closes before it is pictured', () => {
+    const { heard, become } = watchForeground();
+    become('inactive');
+
+    expect(heard).toEqual([false]);
+  });
+}

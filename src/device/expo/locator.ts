@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { Position } from '../../../domain/geo';
 import type { Locator } from '../locator';
 import { withSystemPrompt } from './systemPrompt';
@@ -30,9 +31,16 @@ export const locator: Locator = {
     }
   },
   async current() {
-    // `Balanced` is only good to 100 m, which in a nightlife district is dozens of bars. Android
-    // offers to turn location on if it is off.
-    const fix = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    // Android can offer to turn location on. That is asked apart from the wait for a fix, so that
+    // a no isn't taken for a return to the app, which would look, and ask, again.
+    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+      await withSystemPrompt(Location.enableNetworkProviderAsync);
+    }
+    const fix = await Location.getCurrentPositionAsync({
+      // The default is only good to 100 m, which in a nightlife district is dozens of bars.
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    });
     return positionFrom(fix);
   },
 };

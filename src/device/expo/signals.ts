@@ -6,6 +6,8 @@ import { isSystemPromptShowing } from './systemPrompt';
 // Left alone, NetInfo tests the connection by calling a Google address every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+const STATE_UNDER_PROMPT = Platform.OS === 'android' ? 'background' : 'inactive';
+
 function onlyChanges(
   listener: (value: boolean) => void,
   initial?: boolean,
@@ -26,9 +28,8 @@ export const signals: Signals = {
   onForeground(listener) {
     const report = onlyChanges(listener, AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => {
-      // Under a prompt, iOS reports `inactive`.
-      const underPrompt = Platform.OS === 'android' && isSystemPromptShowing();
-      report(state !== 'background' || underPrompt);
+      // `inactive` is also the iOS app switcher, where an open hidden memo must not be on show.
+      report(state === 'active' || (state === STATE_UNDER_PROMPT && isSystemPromptShowing()));
     });
     return () => subscription.remove();
   },

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import type { System } from '../system';
+import { withSystemPrompt } from './systemPrompt';
 
 export const system: System = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -14,5 +15,5 @@ export const system: System = {
   async copy(text) {
     await setStringAsync(text);
   },
-  paste: () => getStringAsync(),
+  paste: () => withSystemPrompt(getStringAsync),
 };

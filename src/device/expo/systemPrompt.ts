@@ -1,8 +1,8 @@
 let promptsShowing = 0;
 
 /**
- * Android pauses the app under a permission or passcode prompt, even one that it answers without
- * drawing. Every such call goes through here, so that `signals` can tell it from the user leaving.
+ * A permission or passcode prompt pauses the app, on Android even if it is answered without being
+ * drawn. Such calls go through here, so that `signals` can tell them from the user leaving.
  */
 export async function withSystemPrompt<T>(prompt: () => Promise<T>): Promise<T> {
   promptsShowing += 1;
