@@ -9,7 +9,7 @@ export const reminders = {
   headsUp: 'Heads-up before the day',
   headsUpChoice: (days: number): string => (days === 0 ? 'None' : plural(days, 'day')),
   onTheDay: 'On the birthday',
-  next: (instant: string): string => `Next: ${instant}`,
+  next: (day: string): string => `Next: ${day}`,
   noBirthdays: 'Add a friend’s birthday to get one',
   exactAlarms: 'Remind me on time',
   exactAlarmsHint: 'Allow “Alarms & reminders”, or Android may be up to an hour late',

@@ -9,7 +9,7 @@ export const reminders: Strings['reminders'] = {
   headsUp: '事前のお知らせ',
   headsUpChoice: (days) => (days === 0 ? 'なし' : `${days}日前`),
   onTheDay: '誕生日の当日',
-  next: (instant) => `次回：${instant}`,
+  next: (day) => `次回：${day}`,
   noBirthdays: '飲み友の誕生日を登録すると届きます',
   exactAlarms: '時刻どおりに通知する',
   exactAlarmsHint: '「アラームとリマインダー」を許可しないと、最大1時間遅れることがあります',

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { dayAt } from '../../../../domain/day';
 import { HEADS_UP_DAYS, type ReminderSettings } from '../../../../domain/reminders';
 import {
   Card,
@@ -13,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
+import { useToday } from '../../../hooks/useToday';
 
 export default function RemindersCard(): ReactElement {
   const { openExactAlarmSettings } = useServices().notifier;
@@ -20,15 +22,16 @@ export default function RemindersCard(): ReactElement {
   const { dates, reminders: words } = useStrings();
   const { enabled, time, headsUpDays } = useStore(reminders.choices);
   const { plan, obstacle } = useStore(reminders);
+  const today = useToday();
   const showFailure = useFailureToast();
   const [pickingTime, setPickingTime] = useState(false);
 
   const choose = (choice: Partial<ReminderSettings>): Promise<unknown> =>
     reminders.choices.update(() => choice).catch(showFailure);
 
-  function outlook(): string | undefined {
+  function outlook(): string {
     if (!plan || obstacle) return words.onTheDay;
-    return plan[0] ? words.next(dates.instant(plan[0].at)) : words.noBirthdays;
+    return plan[0] ? words.next(dates.day(dayAt(plan[0].at), today)) : words.noBirthdays;
   }
 
   return (
