@@ -4,6 +4,7 @@ import type { Edit } from './edits';
 import type { ShopInput } from './fields';
 import { fold } from './kana';
 import { linksDiffer, type HasEnded } from './merge';
+import { shownValues } from './published';
 import { MAX_ID_LIST, type Friend, type MergeKind, type Shop } from './records';
 
 // Two records are likely duplicates if they share a key. Nothing here merges them.
@@ -88,9 +89,8 @@ interface Finder<T> {
 function createFinder<T extends { id: string; placeId?: string }>(
   kind: MergeKind,
   listOf: (book: Book) => readonly T[],
-  makeKeys: (item: T) => Key[],
+  keysOfItem: (item: T) => Key[],
 ): Finder<T> {
-  const keysOfItem = remembered(makeKeys);
   const groupsOf = remembered((items: readonly T[]) => {
     const groups = new Map<Key, T[]>();
     for (const item of items) {
@@ -126,10 +126,17 @@ function createFinder<T extends { id: string; placeId?: string }>(
   };
 }
 
-const personKeys = (person: Person): Key[] =>
-  person.friend.published ? friendKeys(person.friend, person) : friendKeys(person.friend);
+const savedKeys = remembered((friend: Friend) =>
+  friend.published ? friendKeys(friend, shownValues(friend)) : friendKeys(friend),
+);
+const personKeys = ({ friend }: Person): Key[] => savedKeys(friend);
 const friends = createFinder('friends', (book) => book.people(), personKeys);
-const shops = createFinder('shops', (book) => book.shops(), shopKeys);
+const shops = createFinder('shops', (book) => book.shops(), remembered<Shop, Key[]>(shopKeys));
+
+/** Folds the names a step at a time, so that a form's first keystroke needn't. */
+export function* prepareDuplicates(book: Book): Iterator<unknown> {
+  for (const person of book.people()) yield personKeys(person);
+}
 
 /** The same link first, then the same folded name or reading with さん, ちゃん or くん ignored. */
 export function likelyFriends(book: Book, signs: FriendSigns | Person): Person[] {

@@ -128,11 +128,11 @@ export const exchange: Strings['exchange'] = {
     consequence: '追加するには、もう一度コードを教えてもらう必要があります。',
   },
   shareShop: {
-    title: 'お店を共有',
+    title: 'お店を教える',
     hint: '相手に読み取ってもらいましょう',
     label: (name) => `${name}のQRコード`,
     making: 'コードを発行しています…',
-    offline: '共有には通信が必要です',
+    offline: 'コードの発行には通信が必要です',
     expires: (day) => `${day}まで有効`,
     contents: '相手に伝わる内容',
     promise: 'メモ、スタッフ、ここで会った人は共有されません。',
