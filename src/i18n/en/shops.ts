@@ -64,7 +64,8 @@ export const shops = {
     editTitle: 'Edit staff',
     commonRoles: ['Owner', 'Bartender', 'Chef', 'Server'],
     memoExample: 'Works Tuesdays, loves fishing…',
-    shopGone: 'This shop was deleted. Its staff show again once you restore it.',
+    gone: 'They were deleted. Restore them to keep what you write here.',
+ shopGone: 'This shop was deleted. Its staff show again once you restore it.',
     remove: 'Delete staff member',
   },
   edit: {

@@ -54,12 +54,12 @@ export default function StaffForm({ shopId, id: givenId, header }: Props): React
       choices: [{ value: true, title: actions.delete, variant: 'danger' }],
     });
     if (!sure) return;
+    await leave(navigation.goBack);
     await records.remove('staff', id);
     toast(shops.remove.done(name), {
       action: { title: actions.undo, onPress: () => records.restore('staff', id) },
     });
-    await leave(navigation.goBack);
-  }
+    }
 
   return (
     <Screen
@@ -73,7 +73,8 @@ export default function StaffForm({ shopId, id: givenId, header }: Props): React
           action={{ title: actions.restore, onPress: () => records.restore('shops', shopId) }}
         />
       )}
-      <NameFields
+      {saved?.deletedAt && <Banner message={words.gone} action={{ title: actions.restore, onPress: () => records.restore('staff', id) }} />}
+<NameFields
         form={form}
         name="name"
         label={fields.name}
