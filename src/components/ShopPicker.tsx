@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { nameOf, readingOf, respell, type Spelling } from '../../domain/autoReading';
 import { shopInputSchema, type ShopInput } from '../../domain/fields';
 import { fold } from '../../domain/kana';
+import { BLANK_SHOP } from '../../domain/shopDetails';
 import { useAccount, useServices } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
 import { useBook } from '../hooks/useBook';
@@ -36,11 +37,9 @@ export default function ShopPicker({ value, onChange, onClose }: Props): ReactEl
   const chosen = value && book.shop(value);
   const isNew = name !== '' && !shops.some((shop) => fold(shop.name) === fold(name));
   const { data: newShop, error } = shopInputSchema.safeParse({
+    ...BLANK_SHOP,
     name,
     reading: readingOf(spelling),
-    address: '',
-    phone: '',
-    memo: '',
   });
 
   async function choose(id: string): Promise<void> {

@@ -1,46 +1,24 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { Button, EmptyState, LoadingState, PullToRefresh } from '../../../../components/ui';
-import { useAccount } from '../../../../context/AppContext';
+import NothingSaved from '../../../../components/NothingSaved';
+import { Button } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useRefresh } from '../../../../hooks/useRefresh';
 import Notices from './Notices';
 
 interface Props {
   onAdd(): void;
 }
 
-/** Until a new phone has heard from the server, an empty copy doesn't mean an empty account. */
 export default function NoOneYet({ onAdd }: Props): ReactElement {
-  const { people } = useStrings();
-  const { sync, syncProgress } = useAccount();
-  const refresh = useRefresh();
-  const fetched = useStore(syncProgress, ({ syncedAt }) => syncedAt !== undefined);
-  const failed = useStore(sync, ({ failure }) => failure !== undefined);
-
+  const { empty, fetching, notFetched, edit } = useStrings().people;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={<PullToRefresh onRefresh={refresh} />}
+    <NothingSaved
+      icon="people-outline"
+      title={empty}
+      fetching={fetching}
+      notFetched={notFetched}
+      above={<Notices />}
     >
-      <Notices />
-      {fetched || failed ? (
-        <EmptyState
-          icon="people-outline"
-          title={people.empty}
-          message={fetched ? undefined : people.notFetched}
-        >
-          <Button icon="add" title={people.edit.newTitle} onPress={onAdd} />
-        </EmptyState>
-      ) : (
-        <LoadingState message={people.fetching} />
-      )}
-    </ScrollView>
+      <Button icon="add" title={edit.newTitle} onPress={onAdd} />
+    </NothingSaved>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

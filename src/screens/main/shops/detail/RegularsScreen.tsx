@@ -1,11 +1,11 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { Regular } from '../../../../../domain/book/visits';
 import RecordGone from '../../../../components/RecordGone';
 import RecordList from '../../../../components/RecordList';
 import { EmptyState, Header, Screen, SearchBox } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { useResultsList } from '../../../../hooks/useResultsList';
 import { useToday } from '../../../../hooks/useToday';
 import { dotted } from '../../../../i18n/dotted';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -25,14 +25,13 @@ export default function RegularsScreen({
   const regulars = useRegulars(shopId);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const list = useRef<FlashListRef<Regular>>(null);
+  const list = useResultsList<Regular>(query);
 
   const shown = useMemo(() => {
     if (!query) return regulars;
     const found = new Set(book.findPeople(query).map(({ id }) => id));
     return regulars.filter(({ person }) => found.has(person.id));
   }, [book, regulars, query]);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   if (!shop) return <RecordGone kind="shops" id={shopId} />;
 
   return (

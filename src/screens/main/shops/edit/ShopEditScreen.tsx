@@ -11,7 +11,7 @@ import { useTonight } from '../../../../hooks/useTonight';
 import type { ScreenProps } from '../../../../navigation/types';
 import { useOpenShop } from '../useOpenShop';
 import PositionField from './PositionField';
-import { startingValues, valuesOf } from './shopForm';
+import { startingValues } from './shopForm';
 import ShopNameFields from './ShopNameFields';
 
 /** What would be lost by leaving a form in which a name was typed only to look it up. */
@@ -29,7 +29,7 @@ export default function ShopEditScreen({
   // Another phone may merge the shop away while this form is open. The edit follows it.
   const homeOf = (id: string): string => book.shop(id)?.id ?? id;
   const saved = params.id ? book.tables.records.shops.get(homeOf(params.id)) : undefined;
-  const [initial] = useState(() => (saved ? valuesOf(saved) : startingValues(params)));
+  const [initial] = useState(() => shopInputSchema.safeParse(saved).data ?? startingValues(params));
 
   async function arriveAt(shopId: string): Promise<void> {
     if (checksIn) await tonight.checkIn(shopId);

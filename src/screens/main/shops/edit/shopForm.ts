@@ -1,25 +1,11 @@
 import type { z } from 'zod';
 import { readingOf, spellingOf } from '../../../../../domain/autoReading';
 import type { ShopInput, shopInputSchema } from '../../../../../domain/fields';
-import type { Shop } from '../../../../../domain/records';
 import { BLANK_SHOP, filledFrom } from '../../../../../domain/shopDetails';
 import type { RecordForm } from '../../../../hooks/useRecordForm';
 import type { ShopStart } from '../routes';
 
 export type ShopForm = RecordForm<z.input<typeof shopInputSchema>, ShopInput>['form'];
-
-export function valuesOf({
-  name,
-  reading,
-  address,
-  phone,
-  lat,
-  lng,
-  placeId,
-  memo,
-}: Shop): ShopInput {
-  return { name, reading, address, phone, lat, lng, placeId, memo };
-}
 
 export function startingValues({ name = '', venue, position }: ShopStart): ShopInput {
   const typed = { ...BLANK_SHOP, ...position, name, reading: readingOf(spellingOf(name)) };

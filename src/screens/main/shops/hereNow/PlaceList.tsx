@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
 import type { Position } from '../../../../../domain/geo';
 import {
   distanceTo,
@@ -14,6 +14,7 @@ import { PullToRefresh, SectionBand } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { useResultsList } from '../../../../hooks/useResultsList';
 import { useTonight } from '../../../../hooks/useTonight';
 import ShopRow from '../ShopRow';
 import { useOpenShop } from '../useOpenShop';
@@ -57,7 +58,7 @@ export default function PlaceList({
   const book = useBook();
   const { shop: tonight } = useTonight();
   const openShop = useOpenShop();
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useResultsList<Entry>(text);
 
   const own = useMemo(
     () => ownShopsHere(book, { position, text, tonight }),
@@ -71,7 +72,6 @@ export default function PlaceList({
       ]),
     [book, own, venues],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text]);
 
   async function checkIn({ id }: Shop): Promise<void> {
     await account.tonight.checkIn(id);

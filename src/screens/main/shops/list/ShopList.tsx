@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { indexRow, type IndexRow } from '../../../../../domain/kana';
 import type { Shop } from '../../../../../domain/records';
 import RecordList from '../../../../components/RecordList';
 import { SectionBand } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { useResultsList } from '../../../../hooks/useResultsList';
 import type { StackNavigation } from '../../../../navigation/types';
 import ShopRow from '../ShopRow';
 import NoShops from './NoShops';
@@ -24,8 +24,7 @@ export default memo(function ShopList({ query }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const book = useBook();
   const shops = useMemo(() => (query ? book.findShops(query) : book.shops()), [book, query]);
-  const list = useRef<FlashListRef<Shop>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const list = useResultsList<Shop>(query);
   if (shops.length === 0) return <NoShops query={query} />;
 
   return (
