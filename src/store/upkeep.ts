@@ -1,3 +1,4 @@
+import { prepareDuplicates } from '../../domain/duplicates';
 import type { Clock } from '../device/clock';
 import type { Account, StoreServices } from './account';
 
@@ -18,10 +19,15 @@ export async function startUpkeep(
   await notebook.complete();
   if (closed.aborted) return;
 
+  function prepare(): void {
+    runInSlices(notebook.prepareViews(), clock, closed);
+    runInSlices(prepareDuplicates(notebook.getState().book), clock, closed);
+  }
+
   async function catchUp(): Promise<void> {
     tonight.watchClock();
     await sync.now();
-    runInSlices(notebook.prepareViews(), clock, closed);
+    prepare();
   }
 
   for (const listen of [signals.onConnection, signals.onForeground]) {
@@ -30,6 +36,6 @@ export async function startUpkeep(
       listen((regained) => regained && void catchUp()),
     );
   }
-  runInSlices(notebook.prepareViews(), clock, closed);
+  prepare();
   await catchUp();
 }
