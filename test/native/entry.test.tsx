@@ -3,9 +3,11 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { registerRootComponent } from 'expo';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import App from '../../App';
 import { createFakeApi } from '../../dev/fake';
 import { NO_TRAITS } from '../../domain/fields';
 import '../../index';
@@ -19,6 +21,10 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { version: '1.2.3', extra: { apiUrl: 'https://api.invalid' } } },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-intent-launcher', () => ({
+  ...jest.requireActual('expo-intent-launcher'),
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -159,3 +165,15 @@ test('a session that the keychain kept through an uninstall is discarded', async
   expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   expect(await vault.read()).toBeUndefined();
 });
+
+if (Platform.OS === 'android') {
+  test('on Android 14, a row in Me leads to the exact-alarm setting', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    await storeAnAccount();
+    await renderAsync(<App services={phoneServices('https://api.invalid')} />);
+    await openTab('Me');
+    fireEvent.press(await screen.findByText('Remind me on time'));
+
+    expect(startActivityAsync).toHaveBeenCalledTimes(1);
+  });
+}
