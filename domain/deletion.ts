@@ -21,6 +21,7 @@ export interface DeletedRecord {
 export const NOT_DELETED = {
   deletedAt: undefined,
   mergedInto: undefined,
+  carried: undefined,
   deletedWith: undefined,
   dropsEncounters: undefined,
 } as const;

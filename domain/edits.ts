@@ -9,6 +9,8 @@ export interface EditOf<K extends Kind> {
   id: string;
   /** For an id that is new, the whole record. An empty patch sends the record again as it is. */
   patch: Patch<K>;
+  /** The time to stamp it with, if it passes on an earlier edit and must not beat a later one. */
+  at?: number;
 }
 
 /** A list of edits is stored in order, and the app may be killed between any two. */
@@ -22,13 +24,13 @@ export interface Meeting {
 
 /** The record that an edit leaves. Throws if the server would refuse it. */
 export function applyEdit<K extends Kind>(
-  { kind, id, patch }: EditOf<K>,
+  { kind, id, patch, at }: EditOf<K>,
   current: RecordOf[K] | undefined,
   now: number,
 ): RecordOf[K] {
   const createdAt = new Date(now).toISOString();
   const edited = current
-    ? edit(kind, current, patch, now)
+    ? edit(kind, current, patch, at ?? now)
     : { ...patch, id, createdAt, updatedAt: createdAt };
   const { record, problem } = checkRecord(kind, edited);
   if (!record) throw new RangeError(problem);

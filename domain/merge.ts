@@ -3,8 +3,8 @@ import { NOT_DELETED } from './deletion';
 import type { Edit } from './edits';
 import { CHIP_TRAITS, TRAITS, shopInputSchema, type FriendInput, type ShopInput } from './fields';
 import { filledTraits, notedTraits, overridePublished, shownValues } from './published';
-import type { Patch } from './reconcile';
-import type { Friend, MergeKind, Shop } from './records';
+import { fieldOf, type Patch } from './reconcile';
+import { CARRIED_FIELDS, type Friend, type MergeKind, type Shop } from './records';
 import { isBlank, sameValue } from './text';
 
 export interface MergeOption<Input> {
@@ -111,12 +111,16 @@ function differences<K extends MergeKind>(record: Patch<K>, wanted: Patch<K>): P
   ) as Patch<K>;
 }
 
-function foldInto(kind: MergeKind, id: string, mergedInto: string, now: number): Edit {
-  return {
-    kind,
-    id,
-    patch: { ...NOT_DELETED, deletedAt: new Date(now).toISOString(), mergedInto },
-  };
+export function stampsToCarry(kind: MergeKind, source: Friend | Shop): Record<string, string> {
+  return Object.fromEntries(
+    CARRIED_FIELDS[kind].map((field) => [field, fieldOf(source, field).stamp]),
+  );
+}
+
+function foldInto(kind: MergeKind, source: Friend | Shop, mergedInto: string, now: number): Edit {
+  const deletedAt = new Date(now).toISOString();
+  const carried = stampsToCarry(kind, source);
+  return { kind, id: source.id, patch: { ...NOT_DELETED, deletedAt, mergedInto, carried } };
 }
 
 // The target is written first: a merge cut short leaves a duplicate, never a loss.
@@ -154,13 +158,13 @@ export function friendMergeEdits(
   };
   return [
     { kind: 'friends', id: target.id, patch: differences<'friends'>(target, wanted) },
-    foldInto('friends', source.id, target.id, now),
+    foldInto('friends', source, target.id, now),
   ];
 }
 
 export function shopMergeEdits(target: Shop, source: Shop, values: ShopInput, now: number): Edit[] {
   return [
     { kind: 'shops', id: target.id, patch: differences<'shops'>(target, values) },
-    foldInto('shops', source.id, target.id, now),
+    foldInto('shops', source, target.id, now),
   ];
 }

@@ -8,7 +8,15 @@ export const RESTORE_DAYS = 30;
 const PURGED = '1000-01-01T00:00:00.000Z';
 
 /** Ids and deletion marks: what it takes to work out that a record is gone. */
-const KEPT = ['deletedAt', 'mergedInto', 'deletedWith', 'dropsEncounters', 'friendId', 'shopId'];
+const KEPT = [
+  'deletedAt',
+  'mergedInto',
+  'carried',
+  'deletedWith',
+  'dropsEncounters',
+  'friendId',
+  'shopId',
+];
 
 const BLANKS: Record<string, unknown> = {
   nickname: '',

@@ -22,6 +22,19 @@ export type MergeKind = Extract<Kind, 'friends' | 'shops'>;
 export const MAX_ID_LIST = 200;
 const idListSchema = optional(z.array(idSchema).max(MAX_ID_LIST));
 
+/** The fields of a merge's source that go into its target. */
+export const CARRIED_FIELDS: Record<MergeKind, readonly string[]> = {
+  friends: friendInputSchema.keyof().options,
+  shops: shopInputSchema.keyof().options,
+};
+const carriedSchema = z.object(
+  Object.fromEntries(
+    Object.values(CARRIED_FIELDS)
+      .flat()
+      .map((field) => [field, timestampSchema.optional()]),
+  ),
+);
+
 const versioned = {
   id: idSchema,
   updatedAt: timestampSchema,
@@ -34,6 +47,8 @@ const mergeable = {
   ...versioned,
   createdAt: optional(timestampSchema),
   mergedInto: optional(idSchema),
+  /** Set with `mergedInto`: the stamp that each field had when the target took it in. */
+  carried: optional(carriedSchema),
   /** The merged-in records that the deleting phone knew of, and so meant to delete too. */
   deletedWith: idListSchema,
   /** Look-alikes that the user has said are not the same. */

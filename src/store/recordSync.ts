@@ -1,3 +1,4 @@
+import { nextLateEdits } from '../../domain/lateEdits';
 import { KINDS, addChange, type Changes, type Kind } from '../../domain/records';
 import { PUSH_PAGE, type SyncReply } from '../../domain/wire/sync';
 import type { Clock } from '../device/clock';
@@ -73,6 +74,7 @@ export async function syncRecords({ notebook, progress, online, clock }: Needs):
     await notebook.exclusively((ledgers) => store(ledgers, changes, reply, clockOffset));
     reply.rejected.forEach(({ id }) => refusedIds.add(id));
     more = reply.more || reply.reset;
+    if (!more) await notebook.change(nextLateEdits);
   }
 }
 

@@ -53,6 +53,18 @@ const FAULTS = [
     wrong: 'const alive = false;',
   },
   {
+    name: 'an edit that a merge missed stays on the source',
+    file: 'src/store/recordSync.ts',
+    right: 'if (!more) await notebook.change(nextLateEdits);',
+    wrong: '',
+  },
+  {
+    name: 'encounters don’t follow a merge',
+    file: 'domain/book/tables.ts',
+    right: 'encountersOf: (id) => withMerged(encounters, id)',
+    wrong: 'encountersOf: (id) => encounters.get(id) ?? []',
+  },
+  {
     name: 'hidden memos don’t follow a merge',
     file: 'src/store/hiddenMemos.ts',
     right: '.sourcesOf(recordId)',

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { livingHome } from '../../domain/alive';
 import { recentlyDeleted } from '../../domain/deletion';
 import { fieldOf } from '../../domain/reconcile';
+import { CARRIED_FIELDS, type Friend, type Shop } from '../../domain/records';
 import type { Phone } from '../support/phone';
 import { onScreen } from './userActions';
 import type { Handset, World, Written } from './world';
+
+const wordsIn = (value: unknown) => JSON.stringify(value)?.match(/w\d+\./g) ?? [];
 
 function requireAgreement([first, ...others]: Phone[]) {
   for (const phone of [first, ...others])
@@ -16,15 +20,15 @@ function requireAgreement([first, ...others]: Phone[]) {
       'phones hold different records',
     );
     assert.deepEqual(onScreen(book), onScreen(first.book), 'phones show different records');
-    assert.deepEqual(
-      account.profile.getState().visibleFields,
-      first.account.profile.getState().visibleFields,
-      'phones disagree on what is public',
-    );
+    const [ours, theirs] = [account, first.account].map(({ profile }) => profile.getState());
+    assert.deepEqual(ours.visibleFields, theirs.visibleFields, 'phones disagree on what is public');
+    assert.equal(ours.values.nickname, theirs.values.nickname, 'phones disagree on the profile');
   }
 }
 
 function requireEveryEdit({ book }: Phone, written: Written[]) {
+  const targets = written.filter(({ field }) => field === 'mergedInto').map(({ value }) => value);
+  const carriedFields = Object.values(CARRIED_FIELDS).flat();
   for (const { kind, id, field, value, stamp } of written) {
     const record = book.tables.records[kind].get(id);
     assert.ok(record, `a saved record of ${kind} is lost`);
@@ -32,12 +36,32 @@ function requireEveryEdit({ book }: Phone, written: Written[]) {
     assert.ok(final.stamp >= stamp, `${field} lost ${JSON.stringify(value)} to an older edit`);
     // These also change when a linked profile does, which is no edit of the user's.
     if (['linkedProfileId', 'lastSyncedAt', 'published'].includes(field)) continue;
+    // These also change when a late edit is passed on to a merge's target.
+    if (field === 'carried' || (targets.includes(id) && carriedFields.includes(field))) continue;
     const isFinal = (other: Written) =>
       other.id === id &&
       other.field === field &&
       other.stamp === final.stamp &&
       isDeepStrictEqual(other.value, final.value);
     assert.ok(written.some(isFinal), `${field} holds what nobody wrote`);
+  }
+}
+
+/** A merged record's memo is on the one that stays, unless an edit there that missed it won. */
+function requireMergedWords({ book }: Phone, written: Written[]) {
+  for (const kind of ['friends', 'shops'] as const) {
+    const table: ReadonlyMap<string, Friend | Shop> = book.tables.records[kind];
+    for (const { id, memo } of table.values()) {
+      const home = livingHome(table, id);
+      if (!home) continue;
+      const hasRival = written.some(
+        (other) =>
+          (other.field === 'memo' && other.id === home.id && other.action === 'edit') ||
+          (other.field === 'mergedInto' && other.value === home.id && other.id !== id),
+      );
+      const missing = wordsIn(memo).filter((word) => !home.memo.includes(word));
+      assert.ok(hasRival || missing.length === 0, 'a merge hides words that were saved');
+    }
   }
 }
 
@@ -98,6 +122,7 @@ export async function requirePromisesKept({ handsets, accounts, privacy }: World
 
     requireAgreement(phones);
     requireEveryEdit(phones[0], written);
+    requireMergedWords(phones[0], written);
     requireDeletedGone(phones[0], written);
     const { visible, mustEndHidden } = privacy.owners[account];
     assert.deepEqual(

@@ -111,7 +111,12 @@ export const OFFLINE_ACTIONS: Actions = {
 
   async restore({ phone, dice }) {
     const deleted = anyOf(dice, recentlyDeleted(phone.book, phone.account.now()));
-    if (deleted) await phone.account.records.restore(deleted.kind, deleted.id);
+    if (!deleted) return;
+    await phone.account.records.restore(deleted.kind, deleted.id);
+    assert.ok(
+      onScreen(phone.book)[deleted.kind].some(({ id }) => id === deleted.id),
+      'a restored record doesn’t show',
+    );
   },
 
   async merge({ phone, dice }) {
@@ -125,6 +130,7 @@ export const OFFLINE_ACTIONS: Actions = {
         sourceId: source.id,
         ...planShopMerge(target, source),
       });
+      assert.equal(phone.book.shop(source.id)?.id, target.id, 'a merged shop still shows');
     } else if (friends) {
       const [target, source] = friends;
       const { values } = planFriendMerge(target, source);
@@ -134,6 +140,7 @@ export const OFFLINE_ACTIONS: Actions = {
       )
         return;
       await records.mergeFriends({ targetId: target.id, sourceId: source.id, values });
+      assert.equal(phone.book.person(source.id)?.id, target.id, 'a merged friend still shows');
     }
   },
 
