@@ -51,8 +51,9 @@ export default (): ExpoConfig => ({
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.page },
     allowBackup: true,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // Expo's template and core ask for these.
+    // Expo's template and libraries ask for these.
     blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

@@ -5,6 +5,7 @@ import type { DatePicker } from './device/datePicker';
 import type { Locator } from './device/locator';
 import type { Notifier } from './device/notifier';
 import type { Random } from './device/random';
+import type { ShieldScreen } from './device/screenShield';
 import type { Signals } from './device/signals';
 import type { Storage } from './device/storage';
 import type { System } from './device/system';
@@ -22,6 +23,7 @@ export interface Services {
   locator: Locator;
   notifier: Notifier;
   unlock: Unlock;
+  shieldScreen: ShieldScreen;
   datePicker: DatePicker;
   authBrowser: AuthBrowser;
   system: System;

@@ -45,6 +45,7 @@ export function browserDevice(): Device {
       storage: browserStorage(diskFull),
       vault: browserVault,
       notifier: browserNotifier(denyNotifications),
+      shieldScreen: () => () => undefined,
       unlock: async () => !refuseUnlock.isOn(),
       datePicker: { presentation: 'inline', Picker: DateInput },
       authBrowser: framedAuthBrowser,

@@ -18,6 +18,7 @@ export function useLock(): Lock {
   const [open, setOpen] = useState(false);
   const lock = useCallback(() => setOpen(false), []);
 
+  useEffect(() => (open ? services.shieldScreen() : undefined), [open, services]);
   useEffect(() => navigation.addListener('blur', lock), [navigation, lock]);
   useEffect(
     () => services.signals.onForeground((inForeground) => inForeground || lock()),

@@ -18,7 +18,7 @@ import { createSync, type Sync, type SyncStep } from './sync';
 import { makeUpForDamage, openSyncProgress, type SyncProgress } from './syncProgress';
 import { openTonight, type Tonight } from './tonight';
 
-export type StoreServices = Omit<Services, 'datePicker' | 'locator' | 'unlock'>;
+export type StoreServices = Omit<Services, 'datePicker' | 'locator' | 'unlock' | 'shieldScreen'>;
 
 /** One account's copy on this phone, and everything that can be done with it. */
 export interface Account {

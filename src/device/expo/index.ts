@@ -6,6 +6,7 @@ import { datePicker } from './datePicker';
 import { locator } from './locator';
 import { createNotifier } from './notifier';
 import { random } from './random';
+import { shieldScreen } from './screenShield';
 import { signals } from './signals';
 import { storage } from './storage';
 import { system } from './system';
@@ -23,6 +24,7 @@ export function phoneServices(apiUrl: string): Services {
     signals,
     locator,
     unlock,
+    shieldScreen,
     datePicker,
     authBrowser,
     system,
