@@ -5,12 +5,13 @@ import { useStrings } from '../context/LanguageContext';
 import { useTonight } from '../hooks/useTonight';
 import type { StackNavigation } from '../navigation/types';
 import { sizes, space, tints } from '../theme';
-import { Icon, Text, Touchable } from './ui';
+import { Icon, Text, Touchable, useLargeText } from './ui';
 
 export default function TonightStrip(): ReactElement | null {
   const words = useStrings().people.tonight;
   const navigation = useNavigation<StackNavigation>();
   const { shop } = useTonight();
+  const roomy = !useLargeText();
   if (!shop) return null;
 
   return (
@@ -20,15 +21,19 @@ export default function TonightStrip(): ReactElement | null {
       onPress={() => navigation.navigate('ShopDetail', { id: shop.id })}
     >
       <Icon name="location" size="small" tone="accent" />
-      <Text preset="label" tone="ember" allowFontScaling={false} style={styles.label}>
-        {words.title}
-      </Text>
+      {roomy && (
+        <Text preset="label" tone="ember" style={styles.label}>
+          {words.title}
+        </Text>
+      )}
       <Text preset="strong" numberOfLines={1} style={styles.name}>
         {shop.name}
       </Text>
-      <Text preset="label" tone="ember" allowFontScaling={false} style={styles.label}>
-        {words.open}
-      </Text>
+      {roomy && (
+        <Text preset="label" tone="ember" style={styles.label}>
+          {words.open}
+        </Text>
+      )}
       <Icon name="chevron-forward" size="small" tone="ember" />
     </Touchable>
   );

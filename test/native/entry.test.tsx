@@ -123,6 +123,23 @@ test('a signed-in phone with no signal opens on its people, and draws every tab'
   }
 });
 
+test('By shop, search and an encounter at a new shop all draw on a phone', async () => {
+  await storeAnAccount();
+  await renderAsync(<Root />);
+  fireEvent.press(await screen.findByText('By shop'));
+  expect(await screen.findByText('No encounters yet')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Search people'), '阪神');
+  fireEvent.press(await screen.findByText('Memo: 阪神ファン'));
+  fireEvent.press(await screen.findByText('Add encounter'));
+  fireEvent.press(await screen.findByText('Choose a shop'));
+  fireEvent.changeText(await screen.findByLabelText('Find or add a shop'), '鳥政');
+  fireEvent.press(await screen.findByText('Add “鳥政”'));
+  await screen.findByLabelText('Shop: 鳥政');
+  fireEvent.press(screen.getByText('Save'));
+  expect(await screen.findByText(/^First seen/)).toBeOnTheScreen();
+});
+
 test('a new friend is on the phone’s storage once their page shows', async () => {
   await storeAnAccount();
   await renderAsync(<Root />);

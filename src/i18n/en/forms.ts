@@ -20,11 +20,11 @@ export const forms = {
     show: 'Show hidden memo',
     hide: 'Hide hidden memo',
     entry: 'For your eyes only',
-    none: 'Nothing here yet. Write one from Edit.',
+    none: 'None yet. Write one from Edit.',
   },
   unknownShop: 'Unknown shop',
   meeting: {
-    none: 'Note where you met',
+    none: 'Where you met',
     tonight: (shop: string): string => `Met tonight at ${shop}`,
     earlier: (shop: string, day: string): string => `Met on ${day} at ${shop}`,
     changeShop: 'Change shop',

@@ -52,7 +52,7 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>): Rea
         >
           <SearchBox
             label={people.search.label}
-            placeholder={people.search.placeholder}
+            placeholder={largeText ? actions.search : people.search.placeholder}
             value={typed}
             onChangeText={setTyped}
           />

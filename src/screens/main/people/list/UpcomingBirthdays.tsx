@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { NEAR_DAYS, upcomingBirthdays } from '../../../../../domain/birthdays';
 import type { Person } from '../../../../../domain/book/filing';
-import { Icon, SectionBand, Text, Touchable } from '../../../../components/ui';
+import { Icon, SectionBand, Text, Touchable, useLargeText } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useToday } from '../../../../hooks/useToday';
 import { dotted } from '../../../../i18n/dotted';
@@ -17,15 +17,16 @@ interface Props {
 }
 
 export default function UpcomingBirthdays({ people }: Props): ReactElement | null {
-  const { dates, people: words } = useStrings();
+  const { dates, fields, people: words } = useStrings();
   const navigation = useNavigation<StackNavigation>();
+  const largeText = useLargeText();
   const today = useToday();
   const upcoming = useMemo(() => upcomingBirthdays(people, today, NEAR_DAYS), [people, today]);
   if (upcoming.length === 0) return null;
 
   return (
     <>
-      <SectionBand title={words.birthdays.title} />
+      <SectionBand title={largeText ? fields.birthday : words.birthdays.title} />
       <FlatList
         horizontal
         data={upcoming}
@@ -38,7 +39,7 @@ export default function UpcomingBirthdays({ people }: Props): ReactElement | nul
         contentContainerStyle={styles.cards}
         renderItem={({ item: { person, inDays, turns } }) => (
           <Touchable
-            style={[styles.card, inDays === 0 && tints.accent.surface]}
+            style={[styles.card, largeText && styles.wide, inDays === 0 && tints.accent.surface]}
             onPress={() => navigation.navigate('FriendDetail', { id: person.id })}
           >
             <Icon name={inDays === 0 ? 'gift' : 'gift-outline'} tone="accent" />
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  wide: { maxWidth: 1.4 * WIDEST_CARD },
   words: { flexShrink: 1 },
 });
