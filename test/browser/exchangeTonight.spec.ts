@@ -113,3 +113,22 @@ test('a code is kept when the signal goes between the preview and Add', async ({
   await screen.tab('Exchange, 1').tap();
   await screen.shows('Ready to add');
 });
+
+test('someone who scans my QR while I am checked in is added with tonight’s encounter', async ({
+  openPhone,
+  server,
+}) => {
+  // The server dates the exchange, so the phone goes to a zone where no night is about to end.
+  const timeZone = new Date().getUTCHours() < 12 ? 'Asia/Tokyo' : 'UTC';
+  const phone = await openPhone({ timeZone, records: twoShops() });
+  const screen = await checkIn(phone, /^酒場ABC/);
+  await screen.tap(/^Show my QR/);
+  await (
+    await someone(server, { nickname: 'ゆうじ' })
+  ).api.exchanges.create(phone.account.profile.shareId);
+  await screen.tap('Add ゆうじ');
+  await screen.shows('Added ゆうじ, met at 酒場ABC');
+  await expect
+    .poll(() => meetingsOf(phone.account))
+    .toEqual({ ゆうじ: [expect.stringMatching(/^酒場ABC /)] });
+});

@@ -43,7 +43,7 @@ export const exchange = {
   enterId: {
     subtitle: 'A person’s or a shop’s',
     hint: 'It is under their QR code. Capitals, spaces and hyphens don’t matter.',
-    invalid: `An ID has ${SHARE_ID_LENGTH} letters and digits, like K7QM 3XWD.`,
+    invalid: `An ID has ${SHARE_ID_LENGTH} letters and digits, like K7QM3XWD.`,
     placeholder: 'XXXX XXXX',
     paste: 'Paste',
     find: 'Find',

@@ -45,7 +45,7 @@ export const exchange: Strings['exchange'] = {
   enterId: {
     subtitle: '飲み友のIDも、お店のIDも使えます',
     hint: 'IDは相手のQRコードの下にあります。小文字やハイフン入りでも大丈夫です。',
-    invalid: `IDは英数字${SHARE_ID_LENGTH}文字です（例：K7QM 3XWD）。`,
+    invalid: `IDは英数字${SHARE_ID_LENGTH}文字です（例：K7QM3XWD）。`,
     placeholder: 'XXXX XXXX',
     paste: '貼り付け',
     find: '検索',
@@ -73,7 +73,7 @@ export const exchange: Strings['exchange'] = {
       `以前に交換した相手です。登録済みの「${name}」と統合すると、もう一度連携します。`,
     open: (name) => `「${name}」を開く`,
     metAgain: 'また会った',
-    askNickname: 'ニックネームが公開されていません。呼び名を入力してください。',
+    askNickname: '公開されていないため、呼び名をつけてください。',
     theySee: (fields) => `あなたの${fields}が相手に伝わります。`,
     theySeeNothing: '公開中の項目がないため、あなたの情報は伝わりません。',
     theySeeNow: (fields) => `あなたの${fields}が相手に見えています。`,

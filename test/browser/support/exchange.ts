@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createBookKeeper } from '../../../domain/book/book';
 import { TRAITS, type Traits } from '../../../domain/fields';
+import { button, field, shown } from './people';
 import type { Phone } from './phone';
 import type { Account, Server } from './server';
 
@@ -27,23 +28,21 @@ export const friendsOf = async (account: Account) => (await bookOf(account)).peo
 
 /** What is on a phone's screen now, leaving out the screens and tabs behind it. */
 export function screenOf({ page }: Phone) {
-  const inFront = page.locator(':visible:not([aria-hidden="true"] *)');
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const text = (words: string | RegExp) => page.getByText(words, { exact: true }).and(inFront);
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
-  const tap = (name: string | RegExp) => button(name).last().tap();
+  const inFront = page.locator(':not([aria-hidden="true"] *)');
+  const text = (words: string | RegExp) => shown(page, words).and(inFront);
+  const tap = (name: string | RegExp) => button(page, name).last().tap();
   return {
-    button,
     text,
-    field,
     tap,
+    button: (name: string | RegExp) => button(page, name),
+    field: (name: string) => field(page, name),
     tab: (name: string) => page.getByRole('tab', { name }),
     shows: (words: string | RegExp) => expect(text(words).first()).toBeVisible(),
     lacks: (words: string | RegExp) => expect(text(words)).toHaveCount(0),
     /** From the Exchange tab's first screen. */
     async enterId(id: string) {
       await tap(/^Enter ID/);
-      await field('ID').fill(id);
+      await field(page, 'ID').fill(id);
       await tap('Find');
     },
   };

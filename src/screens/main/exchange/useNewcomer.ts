@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Person } from '../../../../domain/book/filing';
-import { daysBetween, timeAt } from '../../../../domain/day';
+import { daysBetween, localDate, timeAt } from '../../../../domain/day';
 import type { Meeting } from '../../../../domain/edits';
 import { nightOf } from '../../../../domain/night';
 import type { LinkedProfile } from '../../../../domain/wire/exchange';
@@ -12,6 +12,8 @@ import { useTonight } from '../../../hooks/useTonight';
 import { dotted } from '../../../i18n/dotted';
 import type { StackNavigation } from '../../../navigation/types';
 import { useLookAlikes } from './preview/useLookAlikes';
+
+const DUSK = '17:00';
 
 interface Newcomer {
   name: string;
@@ -46,7 +48,8 @@ export function useNewcomer(profile: LinkedProfile): Newcomer {
   const night = nightOf(linkedAt);
   const { meeting, shop } = night === tonight.night ? tonight : {};
   const recent = [words.when.tonight, words.when.lastNight][daysBetween(night, tonight.night)];
-  const when = recent ? words.at(recent, timeAt(linkedAt)) : dates.instant(linkedAt);
+  const afterDark = linkedAt >= localDate(night, DUSK).getTime();
+  const when = recent && afterDark ? words.at(recent, timeAt(linkedAt)) : dates.instant(linkedAt);
   const preview = (): void => navigation.navigate('AddedYou', { profileId: id });
 
   return {

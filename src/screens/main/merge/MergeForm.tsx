@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { textLength } from '../../../../domain/text';
 import HiddenMemoLock from '../../../components/HiddenMemoLock';
 import { Button, Header, IconButton, Screen, Text, useToast } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
@@ -10,6 +11,8 @@ import JoinedValue from './JoinedValue';
 import MergeSides from './MergeSides';
 import type { Pairing } from './pairing';
 import { useMergeChoices } from './useMergeChoices';
+
+const LONGEST_IN_BUTTON = 12;
 
 interface Props {
   pairing: Pairing;
@@ -62,7 +65,10 @@ export default function MergeForm({ pairing, onSwap, onMerged }: Props): ReactEl
             </Text>
           )}
           <Button
-            title={words.confirm(target.name)}
+            title={
+              textLength(target.name) > LONGEST_IN_BUTTON ? words.title : words.confirm(target.name)
+            }
+            label={words.confirm(target.name)}
             userText={target.name}
             disabled={tooFull.length > 0}
             onPress={confirm}

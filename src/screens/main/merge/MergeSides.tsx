@@ -16,7 +16,7 @@ export default function MergeSides({ target, source }: Props): ReactElement {
       {[target, source].map((side, column) => (
         <Stack key={column} gap="xs" centered>
           <Avatar size="medium" name={side.name} />
-          <Text preset="strong" centered numberOfLines={1}>
+          <Text preset="strong" centered numberOfLines={2}>
             {side.name}
           </Text>
 

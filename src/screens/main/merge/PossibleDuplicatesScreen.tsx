@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import RecordList from '../../../components/RecordList';
 import { EmptyState, Header, Screen } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
@@ -20,11 +20,10 @@ export default function PossibleDuplicatesScreen({
       header={<Header title={words.title} subtitle={words.subtitle} onBack={navigation.goBack} />}
     >
       {pairs.length > 0 ? (
-        <FlashList
+        <RecordList
           data={pairs}
           keyExtractor={({ second }) => second.id}
           contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <View style={styles.item}>
               <DuplicateCard {...item} />

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { recentlyDeleted, type DeletedRecord } from '../../../../domain/deletion';
+import RecordList from '../../../components/RecordList';
 import {
   Button,
   EmptyState,
@@ -48,10 +48,9 @@ export default function RecentlyDeletedScreen({
       header={<Header title={words.title} subtitle={words.subtitle} onBack={navigation.goBack} />}
     >
       {deleted.length > 0 ? (
-        <FlashList
+        <RecordList
           data={deleted}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <ListRow
               {...(item.kind === 'friends' ? { avatar: item.name } : { icon: 'beer-outline' })}

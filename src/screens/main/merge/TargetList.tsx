@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import type { Book } from '../../../../domain/book/book';
 import type { MergeKind } from '../../../../domain/records';
+import RecordList from '../../../components/RecordList';
 import { EmptyState, SectionBand } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
@@ -34,13 +34,10 @@ export default function TargetList({ kind, query, likely, exceptId, onPick }: Pr
   }, [book, kind, query, likely, exceptId, words]);
 
   return (
-    <FlashList
+    <RecordList
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         query ? (
           <EmptyState icon="search-outline" {...words.noMatch} />

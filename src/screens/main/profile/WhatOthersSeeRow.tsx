@@ -5,18 +5,14 @@ import { useStrings } from '../../../context/LanguageContext';
 import type { StackNavigation } from '../../../navigation/types';
 import { useMyProfile } from './useMyProfile';
 
-interface Props {
-  title?: string;
-}
-
-export default function WhatOthersSeeRow({ title }: Props): ReactElement {
+export default function WhatOthersSeeRow(): ReactElement {
   const words = useStrings().profile;
   const navigation = useNavigation<StackNavigation>();
   const { shownNames } = useMyProfile();
   return (
     <ListRow
       icon="eye-outline"
-      title={title ?? words.othersSee}
+      title={words.othersSee}
       subtitle={shownNames || words.nothingPublic}
       chevron
       onPress={() => navigation.navigate('WhatOthersSee')}

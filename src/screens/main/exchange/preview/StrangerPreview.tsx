@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { LIMITS, traitsSchema } from '../../../../../domain/fields';
 import { Button, FormTextField, useToast } from '../../../../components/ui';
@@ -28,6 +28,8 @@ export default function StrangerPreview({
   const { actions, exchange, fields } = useStrings();
   const words = exchange.preview;
   const toast = useToast();
+  // An encounter that will be logged unasked must be in sight.
+  const [checkedIn] = useState(meeting !== undefined);
   const befriend = useBefriend(profile, shareId);
   const linkExisting = useLinkExisting((intoId) => befriend({ intoId, meeting }));
   const { control, handleSubmit } = useForm({
@@ -54,7 +56,7 @@ export default function StrangerPreview({
         </>
       }
     >
-      {meetingCard}
+      {checkedIn && meetingCard}
       <ProfileCard traits={profile} />
       {!profile.nickname && (
         <FormTextField
@@ -66,6 +68,7 @@ export default function StrangerPreview({
         />
       )}
       <MergeOffer kind="friends" likely={lookAlikes} onPick={linkExisting} />
+      {!checkedIn && meetingCard}
       {children}
     </PreviewPage>
   );

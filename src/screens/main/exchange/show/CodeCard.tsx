@@ -33,7 +33,7 @@ export default function CodeCard({ shareId, name, hint, children }: Props): Reac
           </Stack>
         )}
         <View>
-          <Text preset="name" centered numberOfLines={2}>
+          <Text preset="name" centered numberOfLines={children ? 1 : undefined}>
             {name ?? profile.noNickname}
           </Text>
           <Text preset="small" tone="secondary" centered>
