@@ -35,6 +35,7 @@ test.each([
   ['ｻｶﾊﾞ　ﾂｷ', 'サカバ ツキ'],
   ['サカバツキ２ゴウ店', 'サカバツキゴウ'],
   ['バ-・ツキ！', 'バー・ツキ'],
+  ['ごうどうがいしゃ つき', 'つき'],
   ['鳥の巣', ''],
   ['777', ''],
 ])('the reading %s becomes "%s"', (written, reading) => {
@@ -46,6 +47,8 @@ test.each([
   ['〒100-0000 見本区月見ケ丘２−２３−４月ビル', '見本区月見ケ丘2-23-4', '見本区'],
   ['北海道見本市中央区南十二条西5丁目1番地', '見本市中央区南12条西5-1', '見本市'],
   ['三重県四日市市大字見本12番地の3', '四日市市見本12-3', '四日市市'],
+  ['東京都見本市東京都見本市本町1-2', '見本市本町1-2', '見本市'],
+  ['東京都見本区見本区月見1-2', '見本区月見1-2', '見本区'],
   ['千葉県市川市見本公園内', '', '市川市'],
   ['長野県見本郡月見町8', '見本郡月見町8', '見本郡月見町'],
 ])('%s is the plot "%s" in %s', (written, plot, municipality) => {
@@ -69,6 +72,29 @@ describe('what kind of place it is', () => {
     ['飲食店営業', '居酒屋・焼肉', '焼肉 月', 'restaurant'],
     ['飲食店営業', '居酒屋、弁当の販売', '月', 'izakaya'],
     ['飲食店営業', 'ろ店営業(定置屋台)', '月', 'restaurant'],
+    ['飲食店営業', '一般食堂、仕出し屋', '月', 'restaurant'],
+    ['飲食店営業', 'かき小屋 テイクアウトなし', '月', 'restaurant'],
+    ['飲食店営業', 'そうざい屋', '居酒屋 月', 'izakaya'],
+    ['飲食店営業', '居酒屋(スーパー内)', '月', 'izakaya'],
+    ['飲食店営業', '焼鳥屋', '月', 'izakaya'],
+    ['飲食店営業', '', '酒房 月', 'izakaya'],
+    ['飲食店営業', 'バー、イベント', '月', 'bar'],
+    ['飲食店営業', 'スタンド テイクアウトなし', '月', 'bar'],
+    ['飲食店営業', 'ジューススタンド', '月', 'restaurant'],
+    ['飲食店営業', '', 'カントリーパブ 月', 'bar'],
+    ['飲食店営業', '', 'フレンチバル 月', 'bar'],
+    ['飲食店営業', '', 'ムーンリバー', 'restaurant'],
+    ['飲食店営業', '', '月のカーニバル', 'restaurant'],
+    ['飲食店営業', '', '月うどん イトーヨーカドー見本店', 'restaurant'],
+    ['飲食店営業(自動車以外)', '', '月', 'restaurant'],
+    ['焼肉屋', '', '月', 'restaurant'],
+    ['飲食店営業', '焼鳥テイクアウト', '月', NOT_A_VENUE],
+    ['飲食店営業', '飲食店(テイクアウトのみ)', '月', NOT_A_VENUE],
+    ['飲食店営業', '', 'イオン見本店 焼鳥室', NOT_A_VENUE],
+    ['飲食店営業', '', '介護老人保健施設 月', NOT_A_VENUE],
+    ['飲食店営業', '葬儀場', '月会館', NOT_A_VENUE],
+    ['飲食店営業', '季節営業', '月', 'no fixed premises'],
+    ['飲食店営業', '', '月 キッチンカー', 'no fixed premises'],
     ['喫茶店営業', '', '月', 'cafe'],
     ['喫茶店営業', '自販', '月', NOT_A_VENUE],
     ['コーヒー製造・加工業', '', '月珈琲', NOT_A_VENUE],
@@ -80,6 +106,17 @@ describe('what kind of place it is', () => {
     ['飲食店営業', '車', '月', 'no fixed premises'],
   ])('%s, 業態 "%s", named %s: %s', (trade, style, name, verdict) => {
     expect(Object.values(classifyLicence({ trade, style, name, address: '' }))).toEqual([verdict]);
+  });
+
+  test.each([
+    ['見本県見本市見本県内', 'no fixed premises'],
+    ['見本市保健所管内', 'no fixed premises'],
+    ['見本市(主たる営業地)', 'no fixed premises'],
+    ['見本市内町1-2', 'restaurant'],
+    ['見本市本町1-2 朝市内', 'restaurant'],
+  ])('a kitchen at %s: %s', (address, verdict) => {
+    const business = { trade: '飲食店営業', style: '', name: '月', address };
+    expect(Object.values(classifyLicence(business))).toEqual([verdict]);
   });
 
   test.each([

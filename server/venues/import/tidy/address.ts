@@ -7,13 +7,16 @@ const PREFECTURE = /^(?:北海道|東京都|京都府|大阪府|\p{sc=Han}{2,3}�
 // The first alternative is for the cities that have 市 twice: 四日市市, 廿日市市, 野々市市.
 const MUNICIPALITY =
   /^(?:[^\d ]{2}市市|[^\d 区]{1,6}?市|[^\d ]{1,3}?区|[^\d ]{1,4}郡[^\d ]{1,5}?[町村])/u;
+// The ministry's system puts the city before whatever was typed: 東京都見本市東京都見本市本町.
+const CITY_TYPED_AGAIN = /^(\D{2,3}[都道府県])(\D{1,10}[市区町村]) ?\1?\2/;
 const KANJI_NUMBER = /[一二三四五六七八九十]+(?=丁目|番|号|条)/g;
 const KANJI_DIGITS = '一二三四五六七八九';
 const AFTER_NUMBER = /(?<=\d)(?:丁目 ?|番地の?|番(?![町丁])|号|の)/g;
 const TOWN_AND_NUMBER = /^(\D+(?:\d+(?:条|番[町丁]|線)\D*)?)(\d+(?:-\d+){0,2})/;
 
 export function tidyAddress(text: string): string {
-  return cutTo(LIMITS.address, tidyText(text).replace(DASH_IN_NUMBER, '-').replace(POSTCODE, ''));
+  const address = tidyText(text).replace(DASH_IN_NUMBER, '-').replace(POSTCODE, '');
+  return cutTo(LIMITS.address, address.replace(CITY_TYPED_AGAIN, '$1$2'));
 }
 
 /** Joins parts given from the largest down, leaving out what another part repeats. */

@@ -10,7 +10,7 @@ const WITHHELD =
 /** Older systems type ー as a minus sign or a rule. */
 const DASH_FOR_LONG_VOWEL = /(?<=[ぁ-ゖァ-ヶ])[−―─]/g;
 const COMPANY_FORM =
-  /株式会社|有限会社|合同会社|\([株有同]\)|カブシキ[カガ]イシャ|ユウゲン[カガ]イシャ/g;
+  /(?:株式|有限|合[同資名])会社|\([株有同資]\)|(?:カブシキ|ユウゲン|ゴウドウ)[カガ]イシ[ャヤ]|(?:かぶしき|ゆうげん|ごうどう)[かが]いし[ゃや]/g;
 
 /** One line in the usual widths: ｃａｆｅ becomes cafe, and ﾊﾞｰ becomes バー. */
 export function tidyText(text: string): string {
