@@ -48,6 +48,24 @@ describe('OpenStreetMap', () => {
     ]);
   });
 
+  test.each([
+    ['GDAL', { osm_id: '7', other_tags: '"amenity"=>"bar","name:ja"=>"Bar \\"月\\""' }],
+    ['a Geofabrik shapefile', { osm_id: '7', fclass: 'bar', name: 'Bar "月"' }],
+  ])('GeoJSON from %s is read', async (_exporter, properties) => {
+    expect(await listings(geojson({ ...feature(bar), properties }))).toMatchObject([
+      { name: 'Bar "月"', category: 'bar', ...at(0) },
+    ]);
+  });
+
+  test('a way that only names its nodes is at their centre, wherever they are listed', async () => {
+    const contents = overpass(
+      { type: 'node', id: 1, lat: 35, lon: 139 },
+      { type: 'way', id: 2, nodes: [1, 2, 3, 1], tags: bar.tags },
+      { type: 'node', id: 2, lat: 35.004, lon: 139.002 },
+    );
+    expect(await listings(contents)).toMatchObject([{ osmId: 'way/2', lat: 35.002, lng: 139.001 }]);
+  });
+
   test('a way or a polygon is at its centre', async () => {
     const ring = [
       [139, 35],
@@ -119,12 +137,14 @@ describe('OpenStreetMap', () => {
       node(2, ''),
       node(3, '月（閉店）'),
       node(4, '月', at(0), { amenity: '', 'disused:amenity': 'pub' }),
+      node(5, '月', at(0), { amenity: '' }),
     );
     expect(await reasons(contents)).toEqual([
       'not a place to eat or drink',
       'unnamed',
       'closed',
       'closed',
+      'no amenity tag',
     ]);
   });
 
@@ -184,15 +204,41 @@ describe('licence lists', () => {
     ).toMatchObject([moon]);
   });
 
-  test("a bare phone among the proprietor's columns is not published", async () => {
-    expect(
-      await listings('屋号,所在地,営業者名,電話番号\n月,本町1,見本太郎,0399999999'),
-    ).toMatchObject([{ phone: '' }]);
+  test.each([
+    '屋号,所在地,営業者名,電話番号\n月,本町1,見本太郎,0399999999',
+    '営業者氏名,フリガナ,屋号,所在地\n見本太郎,ミホンタロウ,月,本町1',
+    '申請者住所,方書,施設名称,施設所在地\n別町9,見本荘101,月,本町1',
+    '住所,電話番号,氏名,屋号,所在地\n別町9,0399999999,見本太郎,月,本町1',
+    '屋号,所在地,電話番号（自宅）\n月,本町1,0399999999',
+    '法人名,所在地,屋号,所在地\n見本商事,別町9,月,本町1',
+    '屋号,営業者名,所在地\n月,見本太郎,本町1',
+    '営業所名称,申請者氏名,申請者電話番号,営業所,申請者住所\n月,見本太郎,0399999999,本町1,別町9',
+  ])("nothing of the proprietor's is published from %j", async (contents) => {
+    expect(await listings(contents)).toMatchObject([
+      { name: '月', reading: '', address: '本町1', phone: '' },
+    ]);
   });
 
-  test('an address gets the city that its own column gives', async () => {
-    expect(await listings('市町村名,屋号,所在地\n見本市,月,本町1-2')).toMatchObject([
-      { address: '見本市本町1-2' },
+  test("an address that may be the proprietor's home is left out, and the operator told", async () => {
+    expect(await read('屋号,業種,営業者氏名,住所\n月,飲食店営業,見本太郎,別町9')).toMatchObject([
+      { listing: { address: '' }, warning: { text: expect.stringContaining('施設所在地') } },
+    ]);
+  });
+
+  test.each([
+    '市町村名,屋号,所在地\n見本市,月,北区本町1-2',
+    '屋号,施設市町村,区,施設所在地\n月,見本市,北区,本町1-2',
+    '屋号,施設市町村,区,施設所在地\n月,見本市,北区,北区本町1-2',
+    '屋号,施設市町村,営業所住所区,営業所住所町丁,営業所住所番地\n月,見本市,北区,本町,1-2',
+    '施設名称,営業所所在地（所在地_連結標記,施設所在地（所在地_連結標記）\n月,,見本市北区本町1-2',
+    '施設名称,営業所所在地（所在地_連結標記,施設所在地（所在地_連結標記）\n月,見本市北区本町1-2,',
+  ])('the whole address is found in %j', async (contents) => {
+    expect(await listings(contents)).toMatchObject([{ address: '見本市北区本町1-2' }]);
+  });
+
+  test('both 業態 and 形態 are read', async () => {
+    expect(await reasons('屋号,業種,業態,形態\n月,飲食店営業,軽食,自動車')).toEqual([
+      'no fixed premises',
     ]);
   });
 

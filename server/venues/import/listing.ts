@@ -25,6 +25,7 @@ export type Premises = Pick<Listing, 'osmId' | 'name' | 'address' | 'lat' | 'lng
 
 export type SkipReason =
   | 'not a place to eat or drink'
+  | 'no amenity tag'
   | 'no fixed premises'
   | 'unnamed'
   | 'closed'

@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises';
 import { BadFile, type Entry } from './entry';
 import { readLicenceCsv } from './licenceCsv';
 import { readOsmJson } from './osmJson';
-import { joinPieces, readText } from './text';
+import { joinPieces, readText, type Piece } from './text';
 
 const JSON_START = /^[\s\p{Cc}]*(?:\{|\[\s*[{\]])/u;
 const TO_CONVERT: [RegExp, string][] = [
@@ -34,6 +34,7 @@ export async function* readVenueFile(
 
   const head = await headOf(path, encoding);
   if (!head.trim()) throw new BadFile('the file is empty', 1);
-  const text = readText(path, encoding, (bytes) => onRead?.(bytes / file.size));
-  yield* JSON_START.test(head) ? readOsmJson(text) : readLicenceCsv(text, head);
+  const open = (): AsyncIterable<Piece[]> =>
+    readText(path, encoding, (bytes) => onRead?.(bytes / file.size));
+  yield* JSON_START.test(head) ? readOsmJson(open) : readLicenceCsv(open(), head);
 }

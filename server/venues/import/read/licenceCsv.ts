@@ -50,7 +50,7 @@ const widthOf = (cells: readonly string[]): number => cells.findLastIndex(isFill
 
 /** Nothing for an empty row or a repeated header. */
 function entryOf(cells: string[], header: Header, line: number): Entry | undefined {
-  const { name = 0 } = header.columns;
+  const [name = 0] = header.columns.name;
   const filled = cells.filter(isFilled);
   const isNote = filled.length < 2 || /^(?:合計|総計|total)$/i.test(filled[0] ?? '');
   if (filled.length === 0 || cells[name] === header.cells[name]) return undefined;

@@ -14,6 +14,8 @@ const MINISTRY_ROW = /^fbiz/i;
 
 const MISPLACED = 'kept without a position, as 緯度 and 経度 are not degrees in Japan';
 const UNCLASSIFIED = 'taken for places to eat or drink, with no 業種 or 業態 to go by';
+const UNADDRESSED =
+  "kept without an address, as no column is clearly the venue's. If one is, head it 施設所在地";
 
 const isInJapan = ({ lat, lng }: Position): boolean =>
   lat > 20 && lat < 46 && lng > 122 && lng < 154;
@@ -29,18 +31,19 @@ function positionIn(cell: Cell): Position | undefined {
   ].find(isInJapan);
 }
 
-/** A city's own list often leaves the city out of its addresses. */
-function missingCity(cell: Cell): string {
-  const [address, city] = [cell('address'), cell('publisher')];
-  const hasCity = prefectureOf(address) || /[市郡]/.test(municipalityOf(address));
-  return !hasCity && /[市区町村]$/.test(city) ? city : '';
+/** A city's own list often leaves the city, or the ward too, out of its addresses. */
+function missingCity(cell: Cell, address: string): string[] {
+  if (prefectureOf(address) || /[市郡]/.test(municipalityOf(address))) return [];
+  const city = cell('addressCity') || cell('publisher');
+  const ward = cell('addressWard');
+  return [city, ward].filter((part) => /[市区町村]$/.test(part) && !address.startsWith(part));
 }
 
 function addressIn(cell: Cell): string {
   const whole = cell('address');
   const town = whole
-    ? [missingCity(cell), whole]
-    : [cell('addressPrefecture'), cell('addressCity'), cell('addressTown')];
+    ? [...missingCity(cell, whole), whole]
+    : [cell('addressPrefecture'), cell('addressCity'), cell('addressWard'), cell('addressTown')];
   const number = cell('addressNumber');
   const isNumbered = /\d(?!\d|丁目|条)/.test(whole);
   return withBuilding(joinAddress([...town, isNumbered ? '' : number]), cell('building'));
@@ -55,16 +58,14 @@ function publisherIn(cell: Cell, address: string): Publisher {
 }
 
 export function licenceEntry(cells: readonly string[], columns: Columns, line: number): Entry {
-  const raw: Cell = (column) => {
-    const index = columns[column];
-    return index === undefined ? '' : (cells[index] ?? '');
-  };
+  const all = (column: Column): string[] => columns[column].map((index) => cells[index] ?? '');
+  const raw: Cell = (column) => all(column).find((text) => text.trim()) ?? '';
   const cell: Cell = (column) => tidyText(raw(column));
 
   const name = tidyName(`${cell('name')} ${cell('branch')}`);
   const address = addressIn(cell);
   const position = positionIn(cell);
-  const business = { trade: cell('trade'), style: cell('style'), name, address };
+  const business = { trade: cell('trade'), style: tidyText(all('style').join(' ')), name, address };
   const verdict = classifyLicence(business);
   if ('skipped' in verdict) {
     const sign = storeSignOf(business);
@@ -82,8 +83,11 @@ export function licenceEntry(cells: readonly string[], columns: Columns, line: n
   }
   if (!name) return { skipped: 'unnamed' };
 
-  const isMisplaced = !position && (cell('lat') || cell('lng'));
-  const warning = isMisplaced ? MISPLACED : !business.trade && !business.style && UNCLASSIFIED;
+  const warning = [
+    !position && (cell('lat') || cell('lng')) && MISPLACED,
+    columns.address.length + columns.addressTown.length === 0 && UNADDRESSED,
+    !business.trade && !business.style && UNCLASSIFIED,
+  ].find(Boolean);
   return {
     publisher: publisherIn(cell, address),
     listing: {

@@ -70,8 +70,8 @@ function parseObject(value: unknown): OsmObject {
     return { osmId: osmIdOf(`${type}/${id}`), tags: tags ?? {}, outline };
   }
   const properties = object.properties ?? {};
-  const id = properties['@id'] ?? properties.id ?? properties.osm_id;
-  const type = properties['@type'] ?? properties.type ?? properties.osm_type;
+  const id = properties['@id'] ?? properties.osm_id ?? properties.id;
+  const type = properties['@type'] ?? properties.osm_type ?? properties.type;
   return {
     osmId: osmIdOf(`${type}/${id}`) ?? osmIdOf(`${id}`) ?? osmIdOf(`${object.id}`),
     tags: (typeof properties.tags === 'object' && tagsSchema.parse(properties.tags)) || properties,
@@ -90,11 +90,17 @@ function centreOf(outline: readonly Point[]): Position | undefined {
   return { lat: middle('lat'), lng: middle('lon') };
 }
 
+/** GDAL and QGIS pack most tags into `other_tags`: "amenity"=>"bar","phone"=>"…". */
+const PACKED_TAG = /"([^"]+)"=>"((?:[^"\\]|\\.)*)"/g;
+
 function textTags(properties: Record<string, unknown>): Map<string, string> {
   const tags = new Map<string, string>();
   for (const key of Object.keys(properties)) {
     const value = properties[key];
     if (typeof value === 'string' || typeof value === 'number') tags.set(key, String(value));
+  }
+  for (const [, key = '', value = ''] of tags.get('other_tags')?.matchAll(PACKED_TAG) ?? []) {
+    tags.set(key, value.replace(/\\(.)/g, '$1'));
   }
   return tags;
 }

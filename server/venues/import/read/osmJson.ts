@@ -1,67 +1,43 @@
-import { getManyValues, isMany, none } from 'stream-chain/defs.js';
-import { Assembler } from 'stream-json/assembler.js';
-import { jsonParser, type Token } from 'stream-json/parser.js';
-import { BadFile, type Entry } from './entry';
+import { z } from 'zod';
+import type { Entry } from './entry';
+import { readJsonValues } from './jsonValues';
 import { osmEntry } from './osmFeature';
 import type { Piece } from './text';
 
-const RECORD_SEPARATOR = '\u001e';
-const LISTS = ['elements', 'features'];
-const MAX_DEPTH = 64;
-const MAX_STRING = 1_000_000;
+const waySchema = z.looseObject({ nodes: z.array(z.number()) });
+const nodeSchema = z.object({ id: z.number(), lat: z.number(), lon: z.number() });
 
-/** Whether a whole JSON value is the wrapper of a list whose members have been read. */
-function isCollection(value: unknown, line: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  // Overpass answers 200 with what it had found when it ran out of time or memory.
-  if ('remark' in value && /error/i.test(String(value.remark))) {
-    throw new BadFile(`Overpass did not finish this export ("${String(value.remark)}")`, line);
-  }
-  return Array.isArray(value) || LISTS.some((key) => Array.isArray(Reflect.get(value, key)));
+/** Overpass's `out body` gives a way only its nodes' ids, and lists them before or after it. */
+interface BareWay {
+  way: z.infer<typeof waySchema>;
+  line: number;
 }
 
-/** Reads Overpass JSON, GeoJSON and GeoJSON sequences, holding one feature at a time. */
-export async function* readOsmJson(text: AsyncIterable<Piece[]>): AsyncGenerator<Entry[]> {
-  const tokenize = jsonParser({
-    jsonStreaming: true,
-    streamValues: false,
-    maxDepth: MAX_DEPTH,
-    maxPackedLength: MAX_STRING,
-  });
-  const assembler = new Assembler();
-  let line = 1;
-
-  function tokensOf(input: string | typeof none): Token[] {
-    try {
-      // `none` is how a stream-chain stage is told of the end, which its type leaves out.
-      const tokens = tokenize(input as string);
-      return isMany(tokens) ? getManyValues(tokens) : [];
-    } catch (error) {
-      const cause = error instanceof Error ? error.message.replace(/^.*?: /, '') : String(error);
-      throw new BadFile(
-        input === none ? 'the JSON stops short of its end' : `this is not valid JSON (${cause})`,
-        line,
-      );
+async function placeWays(ways: readonly BareWay[], text: AsyncIterable<Piece[]>): Promise<Entry[]> {
+  const nodes = new Map<number, object | null>();
+  for (const { way } of ways) for (const id of way.nodes) nodes.set(id, null);
+  for await (const values of readJsonValues(text)) {
+    for (const { value } of values) {
+      const node = nodeSchema.safeParse(value).data;
+      if (node && nodes.has(node.id)) nodes.set(node.id, node);
     }
   }
+  return ways.map(({ way, line }) =>
+    osmEntry({ ...way, geometry: way.nodes.map((id) => nodes.get(id)) }, line),
+  );
+}
 
-  function* entriesIn(input: string | typeof none): Generator<Entry> {
-    for (const token of tokensOf(input)) {
-      const { current, done, depth } = assembler.consume(token);
-      if (done) {
-        if (!isCollection(current, line)) yield osmEntry(current, line);
-      } else if (token.name === 'endObject' && Array.isArray(current)) {
-        const isListed = depth === 1 || (depth === 2 && LISTS.includes(String(assembler.path[0])));
-        if (isListed) yield osmEntry(current.pop(), line);
-      }
-    }
-  }
-
-  for await (const pieces of text) {
-    yield pieces.flatMap((piece) => {
-      if (piece.text) line = piece.line;
-      return [...entriesIn(piece.text.replaceAll(RECORD_SEPARATOR, ' '))];
+/** Reads Overpass JSON, GeoJSON and GeoJSON sequences. Only a file with bare ways is read twice. */
+export async function* readOsmJson(open: () => AsyncIterable<Piece[]>): AsyncGenerator<Entry[]> {
+  const bareWays: BareWay[] = [];
+  for await (const values of readJsonValues(open())) {
+    yield values.flatMap(({ value, line }) => {
+      const entry = osmEntry(value, line);
+      const isUnplaced = 'listing' in entry && entry.listing.lat === undefined;
+      const way = isUnplaced && waySchema.safeParse(value).data;
+      if (way) bareWays.push({ way, line });
+      return way ? [] : entry;
     });
   }
-  yield [...entriesIn(none)];
+  if (bareWays.length > 0) yield await placeWays(bareWays, open());
 }

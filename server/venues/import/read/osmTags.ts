@@ -63,16 +63,17 @@ export function entryFromTags(tags: Tags, osmId?: string, position?: Position): 
   const names = valuesOf(tags, NAME_TAGS, tidyName);
   const name =
     names[0] ?? valuesOf(tags, keysLike(tags, /^name:[a-z]{2,3}(?![a-z])/), tidyName)[0] ?? '';
-  const category = classifyOsm(
-    tidyText(tags.get('amenity') ?? ''),
-    tags.get('cuisine') ?? '',
-    name,
-  );
+  // Geofabrik's shapefiles call it `fclass`.
+  const amenity = tidyText(tags.get('amenity') ?? tags.get('fclass') ?? '');
+  const category = classifyOsm(amenity, tags.get('cuisine') ?? '', name);
   if (!category) {
     const wasOne = PAST_LIVES.some((life) =>
       classifyOsm(tags.get(`${life}:amenity`) ?? '', '', ''),
     );
-    return { skipped: wasOne ? 'closed' : 'not a place to eat or drink' };
+    if (wasOne) return { skipped: 'closed' };
+    return {
+      skipped: amenity || tags.has('shop') ? 'not a place to eat or drink' : 'no amenity tag',
+    };
   }
   if (isShut(tags) || isMarkedClosed(name)) return { skipped: 'closed' };
   if (!name) return { skipped: 'unnamed' };
