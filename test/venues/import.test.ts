@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { systemClock } from '../../server/clock';
@@ -30,6 +31,14 @@ const clear = () =>
   );
 const load = (name: string, contents: string, options?: ImportOptions) =>
   importFile({ db: database.db, clock: systemClock }, files.write(name, contents), options);
+/** Imports one file after another from a single path. */
+function overwriting(name: string) {
+  const path = files.write(name, '');
+  return (contents: string) => {
+    writeFileSync(path, contents);
+    return importFile({ db: database.db, clock: systemClock }, path);
+  };
+}
 const table = () =>
   database.db
     .select()
@@ -90,6 +99,8 @@ describe('two sources', () => {
     ['鳥見本 駅前店', { name: '鳥見本月見駅前店', ...at(30) }, 1],
     ['鳥見本 東口店', { name: '鳥見本 西口店', ...at(10) }, 2],
     ['鳥見本', { name: '鳥見本', ...at(150) }, 2],
+    ['月光', { name: '月光 ANNEX', ...at(30) }, 2],
+    ['鳥見本', { name: '鳥見本 2号店', ...at(30) }, 2],
     ['Bar 月光', { name: 'スナック 月光', ...at(0) }, 2],
     ['月光', { name: '星影', ...at(0) }, 2],
     ['月光', { name: '月光', address }, 2],
@@ -180,9 +191,10 @@ describe('editions', () => {
   const [a, b, c, d] = street(1, 4) as [OsmNode, OsmNode, OsmNode, OsmNode];
 
   test('importing a file again changes nothing', async () => {
+    const [loadMap, loadList] = [overwriting('map.json'), overwriting('list.csv')];
     const both = async () => [
-      await load('map.json', overpass(a, b)),
-      await load('list.csv', ministryCsv({ name: '店1', ...at(5) }, { name: '星' })),
+      await loadMap(overpass(a, b)),
+      await loadList(ministryCsv({ name: '店1', ...at(5) }, { name: '星' })),
     ];
     await both();
     const before = await readAllTables(database.db);
@@ -242,6 +254,52 @@ describe('editions', () => {
       expect(await load('export.json', overpass(...nodes))).toMatchObject({ removed: 0 });
     }
     expect((await readAllTables(database.db)).venue_sources).toHaveLength(2);
+  });
+
+  test.each([
+    ['one of two gone', [a, b], [a]],
+    ['two of three gone', [a, b, c], [c]],
+    ['two of three replaced', [a, b, c], [a, ...street(10, 2)]],
+    ['all but one of twenty gone', town, town.slice(0, 1)],
+  ])('a file overwritten with %s leaves just its own venues', async (_what, older, newer) => {
+    const asList = (nodes: OsmNode[]) =>
+      ministryCsv(
+        ...nodes.map(({ id, tags }) => ({ name: tags.name, address: `見本市本町${id}` })),
+      );
+    for (const format of [(nodes: OsmNode[]) => overpass(...nodes), asList]) {
+      await clear();
+      const loadEdition = overwriting('data');
+      await loadEdition(format(older));
+      await loadEdition(format(newer));
+      expect(await names()).toEqual(newer.map(({ tags }) => tags.name).sort());
+    }
+  });
+
+  test.each([
+    ['another city', [a, b], street(200, 2, 50_000)],
+    ['one city of its region', [...town, ...street(200, 5, 50_000)], town],
+    ['no venue', [a, b], []],
+  ])('a file overwritten with %s removes nothing, and says so', async (_what, first, second) => {
+    const loadExport = overwriting('export.json');
+    const { source } = await loadExport(overpass(...first));
+    expect(await loadExport(overpass(...second))).toMatchObject({
+      removed: 0,
+      overwritten: source,
+    });
+  });
+
+  test("a ward's own list doesn't replace the ministry's list of that ward", async () => {
+    const address = '見本区月見1-2';
+    await load(
+      '13199_food_business_all.csv',
+      ministryCsv({ name: '月', address }, { name: '星', address }),
+    );
+    await load(
+      '131999_food_business_all.csv',
+      `施設名称,所在地_連結表記\n月,${address}\n空,${address}`,
+    );
+    expect(await names()).toEqual(['星', '月', '空']);
+    expect(await listCredits(database.db)).toHaveLength(2);
   });
 
   test("each of two cities' data.csv is replaced by its own next edition", async () => {

@@ -42,6 +42,7 @@ export const venueSources = pgTable('venue_sources', {
   id: integer('id').primaryKey().generatedAlwaysAsIdentity(),
   kind: text('kind').$type<SourceKind>().notNull(),
   fileName: text('file_name').notNull(),
+  path: text('path').notNull().default(''),
   credit: text('credit').notNull(),
   licence: text('licence').notNull(),
   changedAt: instant('changed_at').notNull(),

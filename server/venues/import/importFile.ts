@@ -11,7 +11,7 @@ import {
   type Overlap,
 } from './store/olderEdition';
 import { placeListings } from './store/place';
-import { addSource, updateSource, type Source } from './store/sources';
+import { addSource, lastSourceAt, updateSource, type Source } from './store/sources';
 import { stageListings, type Staged } from './store/stage';
 import { changingVenues, rebuildTouchedVenues, type VenueChanges } from './store/venues';
 
@@ -31,6 +31,8 @@ export interface ImportReport extends VenueChanges, Pick<Staged, 'skipped' | 'wa
   source?: Source;
   isCreditAssumed?: boolean;
   replaced?: OlderEdition;
+  /** What was imported from the same path before, if this is not its edition. */
+  overwritten?: Source;
   /** Now holds the older edition's venues that this one doesn't cover. */
   setAside?: Source;
   /** The other sources of its kind whose venues it mostly has. */
@@ -49,11 +51,14 @@ export function importFile(
       onRead: (share) => onProgress?.('reading', share),
     });
     const { kind, kept, skipped, warnings, credits } = await stageListings(tx, entries);
-    if (!kind || kept === 0)
-      return { venues: 0, added: 0, updated: 0, removed: 0, skipped, warnings, overlaps: [] };
+    const overwritten = await lastSourceAt(tx, path);
+    if (!kind || kept === 0) {
+      const none = { venues: 0, added: 0, updated: 0, removed: 0 };
+      return { ...none, skipped, warnings, overwritten, overlaps: [] };
+    }
 
     onProgress?.('matching');
-    const file = { fileName: basename(path), venues: await placeListings(tx) };
+    const file = { fileName: basename(path), path, venues: await placeListings(tx) };
     const { fileName, venues } = file;
     skipped.add('repeats another row', kept - venues);
     const overlaps = await findOverlaps(tx, kind, file);
@@ -64,11 +69,12 @@ export function importFile(
     const { text, licence } = credits.creditFor(fileName);
     const { id } =
       replaced?.source ??
-      (await addSource(tx, { kind, fileName, credit: text, licence, changedAt }));
+      (await addSource(tx, { kind, fileName, path, credit: text, licence, changedAt }));
     const setAside = replaced?.uncovered ? await setAsideUncovered(tx, replaced.source) : undefined;
     const { changed } = await replaceListings(tx, id);
     const source = await updateSource(tx, id, {
       fileName,
+      path,
       credit: credit.text,
       licence: credit.licence,
       ...(changed && { changedAt }),
@@ -86,9 +92,11 @@ export function importFile(
         source.credit === text &&
         source.licence === licence,
       replaced,
+      overwritten: replaced ? undefined : overwritten,
       setAside,
       overlaps: overlaps.filter(
-        ({ source: other, shared }) => other.id !== id && shared * 2 >= other.venues,
+        ({ source: other, shared }) =>
+          other.id !== id && other.path !== path && shared * 2 >= other.venues,
       ),
     };
   });

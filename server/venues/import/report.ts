@@ -24,13 +24,17 @@ function countLines(changes: VenueChanges, skipped: Tally<string>): string[] {
 }
 
 function* sourceLines(report: ImportReport): Generator<string> {
-  const { source, venues, replaced, setAside, overlaps } = report;
-  if (!source) return yield 'It lists no open place to eat or drink, so nothing was changed.';
-  if (replaced) {
+  const { source, venues, replaced, overwritten, setAside, overlaps } = report;
+  if (!source) {
+    yield 'It lists no open place to eat or drink, so nothing was changed.';
+  } else if (replaced) {
     const older = replaced.source;
     yield `Venues: ${figure(venues)}. Replaces ${named(older)}, with ${figure(replaced.shared)} of its ${figure(older.venues)}.`;
   } else {
     yield `Venues: ${figure(venues)}. Recorded as source ${source.id}; it replaces nothing.`;
+  }
+  if (overwritten) {
+    yield `Kept ${named(overwritten)}, which came from this path but has other venues or covers other ground. If it is an older edition: --remove ${overwritten.id}`;
   }
   if (replaced && setAside) {
     yield `Kept ${figure(replaced.uncovered)} as source ${setAside.id}: this edition has nothing of their area or category. If they have closed: --remove ${setAside.id}`;
@@ -38,7 +42,7 @@ function* sourceLines(report: ImportReport): Generator<string> {
   for (const { source: other, shared } of overlaps.slice(0, OVERLAPS_SHOWN)) {
     yield `Has ${figure(shared)} of the ${figure(other.venues)} in ${named(other)}, which stays. If that is an older edition: --remove ${other.id}`;
   }
-  yield `Credit: ${credited(source)}`;
+  if (source) yield `Credit: ${credited(source)}`;
   if (report.isCreditAssumed) {
     yield "  The file doesn't state its terms. If the publisher's differ, import it again with --credit or --licence.";
   }

@@ -6,13 +6,18 @@ const EDITION_MARKS = new RegExp(
   'gu',
 );
 const EXTENSION = /\.[a-z]+$/;
+/** The ministry's 13113_food_business_all.csv is not the ward's own 131130_food_business_all.csv. */
+const AUTHORITY_CODE = /^\d{5}(?=_)/;
 
 function stemOf(fileName: string): string {
-  return fileName.normalize('NFKC').toLowerCase().replace(EXTENSION, '').replace(EDITION_MARKS, '');
+  const name = fileName.normalize('NFKC').toLowerCase();
+  const [code = ''] = AUTHORITY_CODE.exec(name) ?? [];
+  return code + name.replace(EXTENSION, '').replace(EDITION_MARKS, '');
 }
 
 export interface FileSummary {
   fileName: string;
+  path: string;
   venues: number;
 }
 
@@ -22,11 +27,13 @@ export interface FileSummary {
  * since two extracts may overlap.
  */
 export function couldBeEdition(held: FileSummary, incoming: FileSummary, shared: number): boolean {
-  if (shared * 2 >= held.venues) return stemOf(held.fileName) === stemOf(incoming.fileName);
-  // Under the very same name a list may shrink further, but not to a month's worth of renewals.
+  const ofSmaller = shared / Math.min(held.venues, incoming.venues);
+  // A file that was overwritten may have shrunk to anything.
+  if (held.path === incoming.path) return ofSmaller >= 1 / 3;
+  // Beside its older edition it may not shrink to a month's worth of renewals.
   return (
-    held.fileName === incoming.fileName &&
-    shared * 2 >= incoming.venues &&
-    shared * 4 >= held.venues
+    stemOf(held.fileName) === stemOf(incoming.fileName) &&
+    ofSmaller >= 1 / 2 &&
+    shared >= held.venues / 4
   );
 }

@@ -10,6 +10,8 @@ const KIND_WORDS = [
   'restaurant|れすとらん|食堂|お?食事処',
 ].map((words) => new RegExp(`^(?:${words})|(?:${words})$`));
 const BRANCH = /(?<!商|飯|酒|茶|琲|理|門|肉|子)店$/;
+/** A bar's second house, often a few doors away. */
+const ANNEX = /(?:annex|あねっくす|別館|別邸|離れ|はなれ|2nd|[2-9二三]号店)$/;
 
 /** The forms in which a listing's name is compared. */
 export interface NameForms {
@@ -50,6 +52,7 @@ export function nameFormsOf({ name, reading, aliases }: Listing): NameForms {
 
 /** Whether `long` could be `short` with a description or a branch added. */
 function extendsName(long: NameForms, short: NameForms): boolean {
+  if (ANNEX.test(long.plain) && !ANNEX.test(short.plain)) return false;
   if (short.namesBranch && long.namesBranch) {
     const [chain] = short.words;
     return (

@@ -47,10 +47,11 @@ export async function findOverlaps(
   const sources = await listSources(tx, [...sharedWith.keys()]);
   const likeness = ({ source, shared }: Overlap): number =>
     shared / (source.venues + file.venues - shared);
-  const isNamesake = ({ source }: Overlap): number => Number(source.fileName === file.fileName);
+  const kinship = ({ source }: Overlap): number =>
+    Number(source.path === file.path) + Number(source.fileName === file.fileName);
   return sources
     .map((source) => ({ source, shared: sharedWith.get(source.id) ?? 0 }))
-    .sort((a, b) => isNamesake(b) - isNamesake(a) || likeness(b) - likeness(a));
+    .sort((a, b) => kinship(b) - kinship(a) || likeness(b) - likeness(a));
 }
 
 export async function findOlderEdition(

@@ -1,4 +1,4 @@
-import { countDistinct, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { countDistinct, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { onlyRow, type Queries } from '../../../db/database';
 import { venueListings, venueSources } from '../../../db/schema/venues';
 
@@ -15,14 +15,25 @@ export function listSources(db: Queries, ids?: number[]): Promise<CountedSource[
     .orderBy(venueSources.id);
 }
 
+/** The source that a file at `path` last added or changed. */
+export async function lastSourceAt(db: Queries, path: string): Promise<Source | undefined> {
+  const [source] = await db
+    .select()
+    .from(venueSources)
+    .where(eq(venueSources.path, path))
+    .orderBy(desc(venueSources.changedAt))
+    .limit(1);
+  return source;
+}
+
 export async function addSource(
   db: Queries,
-  { kind, fileName, credit, licence, changedAt }: Omit<Source, 'id'>,
+  { kind, fileName, path, credit, licence, changedAt }: typeof venueSources.$inferInsert,
 ): Promise<Source> {
   return onlyRow(
     await db
       .insert(venueSources)
-      .values({ kind, fileName, credit, licence, changedAt })
+      .values({ kind, fileName, path, credit, licence, changedAt })
       .returning(),
   );
 }

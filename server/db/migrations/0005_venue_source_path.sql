@@ -1,0 +1,1 @@
+ALTER TABLE "venue_sources" ADD COLUMN "path" text DEFAULT '' NOT NULL;
