@@ -25,7 +25,7 @@ export const account = {
   signOut: {
     title: 'Sign out',
     question: 'Sign out?',
-    kept: 'Birthday reminders stop. This phone keeps its copy for your next sign-in, unless you erase it.',
+    kept: 'Birthday reminders stop, and signing in again needs a connection. This phone keeps its copy unless you erase it.',
     andErase: 'Sign out and erase…',
   },
   copy: {

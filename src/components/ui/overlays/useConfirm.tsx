@@ -3,6 +3,7 @@ import { useStrings } from '../../../context/LanguageContext';
 import Button, { type ButtonVariant } from '../controls/Button';
 import Stack from '../layout/Stack';
 import Text from '../text/Text';
+import DoubleTapShield from './DoubleTapShield';
 import { usePrompt } from './usePrompt';
 
 interface Choice<T> {
@@ -35,6 +36,7 @@ export function useConfirm(): Confirm {
               <Button key={button.title} {...button} onPress={() => answer(value)} />
             ))}
             <Button variant="secondary" title={cancelTitle} onPress={() => answer()} />
+            {choices.some(({ variant }) => variant === 'danger') && <DoubleTapShield />}
           </Stack>
         </>
       )),

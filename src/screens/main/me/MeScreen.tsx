@@ -19,7 +19,7 @@ export default function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElemen
   const refresh = useRefresh();
   const { account, me } = useStrings();
   return (
-    <Screen header={<MeHeader />} onRefresh={refresh}>
+    <Screen header={<MeHeader />} headerScrolls onRefresh={refresh}>
       <RemindersBanner />
       <UnsentProfileBanner />
       <PublicProfileCard>

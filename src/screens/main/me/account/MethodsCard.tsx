@@ -6,7 +6,7 @@ import {
   type ProviderName,
   type SignInMethod,
 } from '../../../../../domain/wire/social';
-import { Banner, Button, Card, ListRow, useConfirm } from '../../../../components/ui';
+import { Banner, Button, Card, IconButton, ListRow, useConfirm } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useMethodChanges } from '../../../../hooks/useSignInMethods';
 import type { StackNavigation } from '../../../../navigation/types';
@@ -65,10 +65,9 @@ export default function MethodsCard({ methods, offered }: Props): ReactElement {
     }
     if (attached.length === 1) return undefined;
     return (
-      <Button
-        compact
-        variant="secondary"
-        title={words.detach}
+      <IconButton
+        variant="bare"
+        icon="remove-circle-outline"
         label={words.detachOne(name)}
         onPress={() => remove(method)}
       />

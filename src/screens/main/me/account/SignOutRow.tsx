@@ -16,10 +16,9 @@ export default function SignOutRow(): ReactElement {
     const choice = await confirm({
       title: words.question,
       message: words.kept,
-      // In this order, a double tap on the first can't land on the next sheet's Erase.
       choices: [
-        { value: 'erase', title: words.andErase, variant: 'danger' },
         { value: 'keep', title: words.title },
+        { value: 'erase', title: words.andErase, variant: 'danger' },
       ],
     });
     if (!choice) return;
