@@ -1,16 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { DOUBLE_TAP_MS, TabBar } from '../components/ui';
-import { useAccount, useServices } from '../context/AppContext';
+import { Settling, TabBar } from '../components/ui';
+import { useAccount } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
 import { useAddedYou } from '../hooks/useAddedYou';
 import { showsTabBar } from './routes';
 import { TABS } from './tabs';
 
-export default function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+export default function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const strings = useStrings();
   const addedYou = useAddedYou();
   const answeredCodes = useStore(
@@ -21,35 +20,28 @@ export default function BottomBar({ state, navigation }: BottomTabBarProps): Rea
   const shown = showsTabBar(current && getFocusedRouteNameFromRoute(current));
 
   // The bar comes back where Save was, in time for the second half of a double tap.
-  const { clock } = useServices();
-  const [settled, setSettled] = useState(shown);
-  useEffect(() => clock.after(shown ? DOUBLE_TAP_MS : 0, () => setSettled(shown)), [clock, shown]);
-  if (!shown) return null;
-
   return (
-    <View style={!settled && styles.untouchable}>
-      <TabBar
-        items={TABS.map(({ name, icon, selectedIcon }, index) => ({
-          title: strings.tabs[name],
-          icon,
-          selectedIcon,
-          selected: index === state.index,
-          badge: name === 'exchange' ? addedYou.length + answeredCodes : undefined,
-          onPress() {
-            // On the open tab, its stack answers this by going back to its first screen.
-            navigation.emit({
-              type: 'tabPress',
-              target: state.routes[index]?.key,
-              canPreventDefault: true,
-            });
-            if (index !== state.index) navigation.navigate(name);
-          },
-        }))}
-      />
-    </View>
+    <Settling after={shown}>
+      {shown && (
+        <TabBar
+          items={TABS.map(({ name, icon, selectedIcon }, index) => ({
+            title: strings.tabs[name],
+            icon,
+            selectedIcon,
+            selected: index === state.index,
+            badge: name === 'exchange' ? addedYou.length + answeredCodes : undefined,
+            onPress() {
+              // On the open tab, its stack answers this by going back to its first screen.
+              navigation.emit({
+                type: 'tabPress',
+                target: state.routes[index]?.key,
+                canPreventDefault: true,
+              });
+              if (index !== state.index) navigation.navigate(name);
+            },
+          }))}
+        />
+      )}
+    </Settling>
   );
 }
-
-const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
-});

@@ -224,3 +224,23 @@ test('Recently deleted restores a friend merged by mistake, and a shop with its 
   await screen.tap('Show hidden memo');
   await screen.shows('元カレの話は禁句');
 });
+
+test('a double tap on "Not the same" leaves the next pair alone', async ({ openPhone }) => {
+  const friends = ['あい', 'アイ', 'かな', 'カナ'].map((nickname) => aFriend({ nickname }));
+  const phone = await openPhone({ time: new Date(), records: { friends } });
+  const screen = screenOf(phone);
+  await screen.tab('Me').tap();
+  await screen.tap(/^Possible duplicates/);
+  const notTheSame = screen.button(/^Not the same: (あい|アイ)/);
+  await notTheSame.tap({ trial: true });
+  const { x, y } = (await notTheSame.boundingBox())!;
+
+  // With the clock stopped, the second tap is a quick one however slow the machine is.
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await phone.page.touchscreen.tap(x + 20, y + 20);
+  await screen.lacks('あい');
+  await phone.page.touchscreen.tap(x + 20, y + 20);
+  await phone.page.clock.resume();
+  await screen.tap('Back');
+  await expect(screen.button('Possible duplicates 1 pair to check')).toBeVisible();
+});

@@ -18,6 +18,7 @@ export { default as IconButton } from './controls/IconButton';
 export { default as IndexRail } from './controls/IndexRail';
 export { default as RadioChoice } from './controls/RadioChoice';
 export { default as Segmented } from './controls/Segmented';
+export { default as Settling } from './controls/Settling';
 export { default as SwitchRow } from './controls/SwitchRow';
 export { default as TabBar } from './controls/TabBar';
 export { default as TextButton } from './controls/TextButton';

@@ -7,6 +7,7 @@ export const merge = {
   encounters: (count: number): string => (count ? plural(count, 'encounter') : 'No encounters'),
   staff: (count: number): string => `${count} staff`,
   target: {
+    title: 'Merge with…',
     question: (name: string): string => `Which is the same as ${name}?`,
     search: { friends: 'Search people', shops: 'Search shops' },
     likely: 'Likely the same',

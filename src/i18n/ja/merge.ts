@@ -9,7 +9,8 @@ export const merge: Strings['merge'] = {
   encounters: (count) => (count ? `会った記録${figure(count)}件` : '会った記録なし'),
   staff: (count) => `スタッフ${count}人`,
   target: {
-    question: (name) => `「${name}」の統合先を選んでください`,
+    title: '統合先を選ぶ',
+    question: (name) => `統合元：${name}`,
     search: { friends: '飲み友を検索', shops: 'お店を検索' },
     likely: '重複の候補',
     others: { friends: 'ほかの飲み友', shops: 'ほかのお店' },
@@ -71,7 +72,7 @@ export const merge: Strings['merge'] = {
     subtitle: `${RESTORE_DAYS}日間は復元できます`,
     count: (count) => (count ? `${figure(count)}件を復元できます` : 'ありません'),
     on: (when) => `${when}に削除`,
-    mergedInto: (name) => `「${name}」に統合済み`,
+    mergedInto: (name) => `統合先：${name}`,
     daysLeft: (days) => `あと${days}日`,
     restore: (name) => `${name}を復元`,
     question: (name) => `「${name}」を復元しますか？`,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Card, TextButton } from '../../../components/ui';
+import { Card, Settling, TextButton } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useAddedYou } from '../../../hooks/useAddedYou';
 import AddedYouEntry from './AddedYouEntry';
@@ -15,9 +15,11 @@ export default function AddedYouCard(): ReactElement | null {
 
   return (
     <Card rows icon="person-add-outline" title={words.title}>
-      {profiles.slice(0, shown).map((profile, index) => (
-        <AddedYouEntry key={profile.id} profile={profile} leading={index === 0} />
-      ))}
+      <Settling after={profiles.length}>
+        {profiles.slice(0, shown).map((profile, index) => (
+          <AddedYouEntry key={profile.id} profile={profile} leading={index === 0} />
+        ))}
+      </Settling>
       {profiles.length > shown && (
         <TextButton
           title={words.more(profiles.length - shown)}

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { textLength } from '../../../../domain/text';
 import HiddenMemoLock from '../../../components/HiddenMemoLock';
-import { Button, Header, IconButton, Screen, Text, useToast } from '../../../components/ui';
+import {
+  Button,
+  Header,
+  IconButton,
+  Screen,
+  Settling,
+  Text,
+  useToast,
+} from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import CombinedCard from './CombinedCard';
@@ -64,15 +72,19 @@ export default function MergeForm({ pairing, onSwap, onMerged }: Props): ReactEl
               {words.trim.first(controls.list(tooFull))}
             </Text>
           )}
-          <Button
-            title={
-              textLength(target.name) > LONGEST_IN_BUTTON ? words.title : words.confirm(target.name)
-            }
-            label={words.confirm(target.name)}
-            userText={target.name}
-            disabled={tooFull.length > 0}
-            onPress={confirm}
-          />
+          <Settling>
+            <Button
+              title={
+                textLength(target.name) > LONGEST_IN_BUTTON
+                  ? words.title
+                  : words.confirm(target.name)
+              }
+              label={words.confirm(target.name)}
+              userText={target.name}
+              disabled={tooFull.length > 0}
+              onPress={confirm}
+            />
+          </Settling>
         </>
       }
     >

@@ -12,7 +12,7 @@ export default function MergeTargetScreen({
   route,
 }: ScreenProps<'MergeTarget'>): ReactElement {
   const { kind, sourceId } = route.params;
-  const { actions, merge } = useStrings();
+  const { merge } = useStrings();
   const book = useBook();
   const [query, setQuery] = useState('');
   const source = kind === 'friends' ? book.person(sourceId) : book.shop(sourceId);
@@ -26,7 +26,7 @@ export default function MergeTargetScreen({
       variant="list"
       header={
         <Header
-          title={actions.mergeWith}
+          title={merge.target.title}
           subtitle={source && merge.target.question(nameOf(source))}
           onBack={navigation.goBack}
         >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RecordList from '../../../components/RecordList';
-import { EmptyState, Header, Screen } from '../../../components/ui';
+import { EmptyState, Header, Screen, Settling } from '../../../components/ui';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
 import type { ScreenProps } from '../../../navigation/types';
@@ -20,16 +20,18 @@ export default function PossibleDuplicatesScreen({
       header={<Header title={words.title} subtitle={words.subtitle} onBack={navigation.goBack} />}
     >
       {pairs.length > 0 ? (
-        <RecordList
-          data={pairs}
-          keyExtractor={({ second }) => second.id}
-          contentContainerStyle={styles.list}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <DuplicateCard {...item} />
-            </View>
-          )}
-        />
+        <Settling fill after={pairs.map(({ first }) => first.id).join()}>
+          <RecordList
+            data={pairs}
+            keyExtractor={({ second }) => second.id}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => (
+              <View style={styles.item}>
+                <DuplicateCard {...item} />
+              </View>
+            )}
+          />
+        </Settling>
       ) : (
         <EmptyState icon="checkmark-done" tint="good" {...words.empty} />
       )}

@@ -7,6 +7,7 @@ import {
   Header,
   ListRow,
   Screen,
+  Settling,
   useConfirm,
   useToast,
 } from '../../../components/ui';
@@ -48,32 +49,34 @@ export default function RecentlyDeletedScreen({
       header={<Header title={words.title} subtitle={words.subtitle} onBack={navigation.goBack} />}
     >
       {deleted.length > 0 ? (
-        <RecordList
-          data={deleted}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <ListRow
-              {...(item.kind === 'friends' ? { avatar: item.name } : { icon: 'beer-outline' })}
-              clipped
-              title={item.name}
-              subtitle={
-                item.mergedInto === undefined
-                  ? words.on(dates.instant(item.deletedAt))
-                  : words.mergedInto(item.mergedInto)
-              }
-              detail={words.daysLeft(item.daysLeft)}
-              control={
-                <Button
-                  compact
-                  variant="tinted"
-                  title={actions.restore}
-                  label={words.restore(item.name)}
-                  onPress={() => restore(item)}
-                />
-              }
-            />
-          )}
-        />
+        <Settling fill after={deleted.length}>
+          <RecordList
+            data={deleted}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <ListRow
+                {...(item.kind === 'friends' ? { avatar: item.name } : { icon: 'beer-outline' })}
+                clipped
+                title={item.name}
+                subtitle={
+                  item.mergedInto === undefined
+                    ? words.on(dates.instant(item.deletedAt))
+                    : words.mergedInto(item.mergedInto)
+                }
+                detail={words.daysLeft(item.daysLeft)}
+                control={
+                  <Button
+                    compact
+                    variant="tinted"
+                    title={actions.restore}
+                    label={words.restore(item.name)}
+                    onPress={() => restore(item)}
+                  />
+                }
+              />
+            )}
+          />
+        </Settling>
       ) : (
         <EmptyState icon="trash-outline" tint="neutral" {...words.empty} />
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Header, Screen } from '../../../../components/ui';
+import { Header, Screen, Settling, Stack } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 
 interface Props {
@@ -9,9 +9,23 @@ interface Props {
   children: ReactNode;
 }
 
-export default function PreviewPage({ subtitle, ...screen }: Props): ReactElement {
+export default function PreviewPage({ subtitle, footer, children }: Props): ReactElement {
   const { title } = useStrings().exchange.preview;
   const navigation = useNavigation();
   const header = <Header title={title} subtitle={subtitle} onBack={navigation.goBack} />;
-  return <Screen variant="form" header={header} {...screen} />;
+  return (
+    <Screen
+      variant="form"
+      header={header}
+      footer={
+        footer && (
+          <Settling>
+            <Stack gap="sm">{footer}</Stack>
+          </Settling>
+        )
+      }
+    >
+      {children}
+    </Screen>
+  );
 }
