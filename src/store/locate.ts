@@ -12,6 +12,10 @@ export interface Fix {
   roughly?: Position;
 }
 
+export function isAwaited(status: Fix['status']): boolean {
+  return status === 'asking' || status === 'locating' || status === 'slow';
+}
+
 /**
  * Finds where the phone is, reporting each step: a recent fix at once, then a fresh one. It resolves
  * with the best there is once waiting longer is no use. A fix that comes after that is still reported.

@@ -51,7 +51,7 @@ test('acceptance 5: a nearby venue fills Shop edit, and saving adds it to Shops'
 
   await screen.shows('You are here tonight');
   await screen.tap('Back');
-  await screen.shows('1 regular place');
+  await screen.shows('1 place');
   await expect(screen.button(/^居酒屋 ほろよい提灯/)).toBeVisible();
   await expectShops(phone, [horoyoi]);
 });
@@ -127,7 +127,7 @@ test('a venue that I have saved is listed once, and opens my shop', async ({ ope
   await screen.tap(/^いつもの店/);
   await screen.shows('You are here tonight');
   await screen.tap('Back');
-  await screen.shows('1 regular place');
+  await screen.shows('1 place');
 });
 
 test('with no signal my own shop is still there, and venues follow once it returns', async ({
@@ -137,9 +137,9 @@ test('with no signal my own shop is still there, and venues follow once it retur
   await phone.goOffline();
   const screen = await openHereNow(phone);
   await expectTopDown(phone.page, [
+    'Search needs a connection',
     'Your shops',
     '酒場ABC',
-    'Search needs a connection',
     'Enter it myself',
   ]);
   await phone.expectAccessible();
@@ -165,6 +165,7 @@ test('with nothing nearby, a shop entered by hand takes my position', async ({ o
   await screen.shows('Nothing within 500 m');
   await phone.goOffline();
   await screen.search('ヤマゴヤ');
+  await screen.shows('Search needs a connection');
   await screen.tap('Enter it myself');
   await screen.shows('Where you are now');
   await screen.tap('Save');
@@ -188,6 +189,20 @@ test('while a fix is slow or missing my recent shops show, and a late one is tak
   await giveFix(SHINJUKU);
   await screen.shows(horoyoi.name);
   await screen.lacks('スナック 霧');
+});
+
+test('a shop entered by hand before the fix arrives still takes my position', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ position: MOUNTAINS });
+  const giveFix = await withholdFix(phone);
+  const screen = await openHereNow(phone);
+  await screen.tap('Enter it myself');
+  await screen.field('Shop name').fill('山小屋');
+  await giveFix(MOUNTAINS);
+  await screen.shows('Where you are now');
+  await screen.tap('Save');
+  await expectShops(phone, [{ name: '山小屋', ...MOUNTAINS }]);
 });
 
 test('when location fails, Try again asks once more', async ({ openPhone }) => {

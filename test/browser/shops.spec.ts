@@ -139,7 +139,20 @@ test('looking up a venue that is saved already opens my shop', async ({ openPhon
   await screen.tap(/^いつもの店/);
   await screen.shows('People met here');
   await screen.tap('Back');
-  await screen.shows('1 regular place');
+  await screen.shows('1 place');
+});
+
+test('a shop saved by its name alone can be filled in from a venue later', async ({
+  openPhone,
+}) => {
+  const mine = aShop({ name: 'まんまる', memo: '現金のみ' });
+  const phone = await openPhone({ records: { shops: [mine] } });
+  const screen = await openShop(phone, 'まんまる');
+  await screen.tap('Add address and phone');
+  await screen.tap(/^大衆酒場 まんまる/);
+  await screen.tap('Save');
+  await screen.shows('03-0000-0107');
+  await expectShops(phone, [{ id: mine.id, memo: '現金のみ', placeId: venue('まんまる').placeId }]);
 });
 
 test('a saved shop can be given my position, and lose it again', async ({ openPhone }) => {

@@ -1,7 +1,6 @@
 import { NEARBY_RADIUS } from '../../../domain/geo';
 
 const reach = `${NEARBY_RADIUS} m`;
-const checkIn = 'Tap to check in';
 
 export const hereNow = {
   title: 'Here now',
@@ -15,7 +14,7 @@ export const hereNow = {
     denied: 'Location is off',
   },
   countrywide: 'Across Japan',
-  noSignal: 'Offline: your shops only',
+  tapToCheckIn: 'Tap to check in',
   nearest: (count: number): string => `Nearest ${count}`,
   lookAgain: 'Update my position',
   narrow: 'Narrow by name',
@@ -23,10 +22,10 @@ export const hereNow = {
   widen: 'Search all of Japan',
   enterMyself: 'Enter it myself',
   headings: {
-    own: { title: 'Your shops', note: checkIn },
-    recent: { title: 'Recent shops', note: checkIn },
-    drinking: { title: 'Bars and izakaya' },
-    other: { title: 'Other places' },
+    own: 'Your shops',
+    recent: 'Recent shops',
+    drinking: 'Bars and izakaya',
+    other: 'Other places',
   },
   categories: { bar: 'Bar', izakaya: 'Izakaya', restaurant: 'Restaurant', cafe: 'Café' },
   noPosition: {

@@ -1,7 +1,7 @@
 import { plural } from './plural';
 
 export const shops = {
-  count: (count: number): string => plural(count, 'regular place'),
+  count: (count: number): string => plural(count, 'place'),
   add: 'Add shop',
   known: (count: number): string => `${plural(count, 'person', 'people')} you know`,
   empty: {
@@ -12,7 +12,7 @@ export const shops = {
   },
   search: {
     label: 'Search shops',
-    placeholder: 'Any part of the name or reading',
+    placeholder: 'Name or reading',
     none: { title: 'No shop matches', message: 'Try a shorter part of its name or reading.' },
     add: 'Add it as a new shop',
   },
@@ -65,7 +65,7 @@ export const shops = {
     commonRoles: ['Owner', 'Bartender', 'Chef', 'Server'],
     memoExample: 'Works Tuesdays, loves fishing…',
     gone: 'They were deleted. Restore them to keep what you write here.',
- shopGone: 'This shop was deleted. Its staff show again once you restore it.',
+    shopGone: 'This shop was deleted. Its staff show again once you restore it.',
     remove: 'Delete staff member',
   },
   edit: {

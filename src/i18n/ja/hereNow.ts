@@ -2,7 +2,6 @@ import { NEARBY_RADIUS } from '../../../domain/geo';
 import type { Strings } from '../en';
 
 const reach = `${NEARBY_RADIUS}m以内`;
-const checkIn = 'タップでチェックイン';
 
 export const hereNow: Strings['hereNow'] = {
   title: 'いまここ',
@@ -10,13 +9,13 @@ export const hereNow: Strings['hereNow'] = {
     asking: '現在地を確認中…',
     locating: '現在地を確認中…',
     slow: '現在地を確認中…',
-    found: `現在地から${reach}`,
+    found: `周辺${reach}`,
     missing: '現在地が不明です',
     approximate: 'おおよその位置情報のみ',
     denied: '位置情報がオフです',
   },
   countrywide: '全国から検索',
-  noSignal: 'オフライン：登録済みのみ',
+  tapToCheckIn: 'タップでチェックイン',
   nearest: (count) => `近い順に${count}件`,
   lookAgain: '現在地を更新',
   narrow: '店名で絞り込む',
@@ -24,10 +23,10 @@ export const hereNow: Strings['hereNow'] = {
   widen: '全国から探す',
   enterMyself: '自分で入力する',
   headings: {
-    own: { title: 'なじみの店', note: checkIn },
-    recent: { title: '最近のお店', note: checkIn },
-    drinking: { title: 'バー・居酒屋' },
-    other: { title: 'その他の飲食店' },
+    own: 'なじみの店',
+    recent: '最近のお店',
+    drinking: 'バー・居酒屋',
+    other: 'その他の飲食店',
   },
   categories: { bar: 'バー', izakaya: '居酒屋', restaurant: '飲食店', cafe: 'カフェ' },
   noPosition: {
@@ -37,7 +36,7 @@ export const hereNow: Strings['hereNow'] = {
       '現在地を取得できませんでした。端末の位置情報をオンにするか、入口の近くでお試しください。',
   },
   locating: '現在地を取得しています…',
-  slow: '地下や屋内では時間がかかることがあります。店名でも検索できます。',
+  slow: '地下や屋内では時間がかかることがあります。\n店名でも検索できます。',
   searching: '検索しています…',
   typeToSearch: { title: '店名で探せます', message: '店名かよみがなを2文字以上入力してください。' },
   elsewhere: 'ほかのお店は店名で検索できます',

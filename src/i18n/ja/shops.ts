@@ -8,7 +8,7 @@ export const shops: Strings['shops'] = {
   known: (count) => `顔なじみ${figure(count)}人`,
   empty: {
     title: '登録したお店はありません',
-    message: '「いまここ」から、今いるお店をすぐに登録できます。',
+    message: '今いるお店は「いまここ」から\nすぐに登録できます。',
     fetching: 'お店を読み込んでいます…',
     notFetched: 'ほかの端末で登録したお店は、通信できるようになると表示されます。',
   },
@@ -16,7 +16,7 @@ export const shops: Strings['shops'] = {
     label: 'お店を検索',
     placeholder: '店名・よみがなで検索',
     none: { title: '見つかりませんでした', message: '店名やよみがなの一部でも探せます。' },
-    add: '新しいお店として追加',
+    add: 'この名前で追加',
   },
   detail: {
     share: 'QR・IDでお店を教える',
@@ -49,7 +49,7 @@ export const shops: Strings['shops'] = {
   metAgain: {
     title: 'また会った',
     label: (name) => `また会った：${name}`,
-    met: '記録済み',
+    met: '記録済',
     metLabel: (name) => `記録済み：${name}`,
     logged: (name) => `${name}と会いました`,
     note: 'メモ',
@@ -67,7 +67,7 @@ export const shops: Strings['shops'] = {
     commonRoles: ['大将', '女将', 'マスター', 'ママ', '店長', 'ホール'],
     memoExample: '例：火・金に出勤、釣り好き',
     gone: 'このスタッフは削除されています。入力内容を残すには復元してください。',
- shopGone: 'このお店は削除されています。復元するとスタッフも表示されます。',
+    shopGone: 'このお店は削除されています。復元するとスタッフも表示されます。',
     remove: 'このスタッフを削除',
   },
   edit: {

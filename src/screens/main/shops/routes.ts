@@ -14,6 +14,8 @@ export interface ShopStart {
   name?: string;
   venue?: Venue;
   position?: Position;
+  /** Here now was still waiting for the position, so the form carries on. */
+  fixAwaited?: boolean;
   /** Saving checks in, as long as it is still this night. A draft may be finished days later. */
   hereOn?: string;
 }

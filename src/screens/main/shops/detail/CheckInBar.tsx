@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Shop } from '../../../../../domain/records';
-import { Button, Columns, useMenu, useSingleTap, useToast } from '../../../../components/ui';
+import {
+  Button,
+  Columns,
+  useLargeText,
+  useMenu,
+  useSingleTap,
+  useToast,
+} from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useTonight } from '../../../../hooks/useTonight';
@@ -17,6 +24,8 @@ export default function CheckInBar({ shop }: Props): ReactElement {
   const { tonight } = useAccount();
   const navigation = useNavigation<StackNavigation>();
   const { shop: here } = useTonight();
+  // Two buttons in large text would crowd out the names, and their card offers the second too.
+  const roomy = !useLargeText();
   const once = useSingleTap();
   const openMenu = useMenu();
   const toast = useToast();
@@ -51,11 +60,13 @@ export default function CheckInBar({ shop }: Props): ReactElement {
   return (
     <Columns gap="sm">
       <Button variant="secondary" title={words.moveOn} onPress={() => once(moveOn)} />
-      <Button
-        icon="add"
-        title={words.newFace}
-        onPress={() => once(() => navigation.navigate('FriendEdit', { shopId: shop.id }))}
-      />
+      {roomy && (
+        <Button
+          icon="add"
+          title={words.newFace}
+          onPress={() => once(() => navigation.navigate('FriendEdit', { shopId: shop.id }))}
+        />
+      )}
     </Columns>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Shop } from '../../../../../domain/records';
 import { textLength } from '../../../../../domain/text';
-import { Header, IconButton } from '../../../../components/ui';
+import { Header, IconButton, useLargeText } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useTonight } from '../../../../hooks/useTonight';
 import type { StackNavigation } from '../../../../navigation/types';
@@ -20,12 +20,13 @@ export default function ShopHeader({ shop }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const { id, name, reading } = shop;
   const here = useTonight().shop?.id === id;
+  const large = useLargeText();
   const openMenu = useShopMenu(shop);
 
   return (
     <Header
       typed
-      wide={textLength(name) > FITS_BETWEEN}
+      wide={large || textLength(name) > FITS_BETWEEN}
       eyebrow={here ? shops.tonight.here : undefined}
       title={name}
       subtitle={reading === name ? undefined : reading}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Position } from '../../../../../domain/geo';
 import { Card, Field, IconButton, ListRow } from '../../../../components/ui';
@@ -12,25 +12,33 @@ interface Props {
   form: ShopForm;
   /** Where the user was when the form opened. */
   here: Position | undefined;
+  /** Takes the position without being asked, as soon as there is one. */
+  awaited: boolean | undefined;
 }
 
 /** A position is what lets Here now offer a shop with no signal, so any shop can be given one. */
-export default function PositionField({ form, here }: Props): ReactElement {
+export default function PositionField({ form, here, awaited }: Props): ReactElement {
   const { fields, hereNow, shops } = useStrings();
   const services = useServices();
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
-  const [fix, setFix] = useState<Partial<Fix>>({ position: here });
+  const [fix, setFix] = useState<Partial<Fix>>({
+    position: here,
+    status: awaited && typeof lat !== 'number' ? 'locating' : undefined,
+  });
   const words = shops.position;
 
-  async function takePosition(): Promise<void> {
-    setFix({ status: 'locating' });
-    const found = await locate(services);
+  const locating = fix.status === 'locating';
+  const takePosition = (): void => setFix({ status: 'locating' });
+  const onLocated = useEffectEvent((found: Fix) => {
     setFix(found);
     // A venue may have been picked during the wait.
     if (!found.position || typeof form.getValues('lat') === 'number') return;
     form.setValue('lat', found.position.lat);
     form.setValue('lng', found.position.lng);
-  }
+  });
+  useEffect(() => {
+    if (locating) void locate(services).then((found) => onLocated(found));
+  }, [locating, services]);
 
   function forget(): void {
     for (const field of ['lat', 'lng', 'placeId'] as const) form.setValue(field, null);

@@ -26,6 +26,8 @@ export default function ShopEditScreen({
   const book = useBook();
   const openShop = useOpenShop();
   const checksIn = useTonight().night === params.hereOn;
+  // A draft that is reopened later, from People, may be far from the shop.
+  const onTheSpot = navigation.getState().routes.some(({ name }) => name === 'HereNow');
   // Another phone may merge the shop away while this form is open. The edit follows it.
   const homeOf = (id: string): string => book.shop(id)?.id ?? id;
   const saved = params.id ? book.tables.records.shops.get(homeOf(params.id)) : undefined;
@@ -78,6 +80,8 @@ export default function ShopEditScreen({
         name="address"
         label={fields.address}
         limit={LIMITS.address}
+        multiline
+        submitBehavior="blurAndSubmit"
       />
       <FormTextField
         control={control}
@@ -86,7 +90,7 @@ export default function ShopEditScreen({
         limit={LIMITS.phone}
         inputMode="tel"
       />
-      <PositionField form={form} here={params.position} />
+      <PositionField form={form} here={params.position} awaited={onTheSpot && params.fixAwaited} />
       <FormTextField
         control={control}
         name="memo"

@@ -1,12 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { NEARBY_RADIUS } from '../../../../../domain/geo';
+import { ownShopsHere, placeSections } from '../../../../../domain/hereNow';
 import { isVenueText } from '../../../../../domain/wire/venue';
 import { Button, Header, IconButton, Screen, SearchBox } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
+import { useBook } from '../../../../hooks/useBook';
 import { useFix } from '../../../../hooks/useFix';
 import { useTonight } from '../../../../hooks/useTonight';
 import { useVenues } from '../../../../hooks/useVenues';
 import type { ScreenProps } from '../../../../navigation/types';
+import { isAwaited } from '../../../../store/locate';
 import LocationNotice from '../LocationNotice';
 import type { ShopStart } from '../routes';
 import PlaceList from './PlaceList';
@@ -14,7 +17,8 @@ import SearchOutcome from './SearchOutcome';
 
 export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): ReactElement {
   const words = useStrings().hereNow;
-  const { night } = useTonight();
+  const book = useBook();
+  const { night, shop: tonight } = useTonight();
   const [fix, lookAgain] = useFix();
   const [text, setText] = useState('');
   const [widened, setWidened] = useState(false);
@@ -26,6 +30,11 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
     radius: nearby ? NEARBY_RADIUS : undefined,
   });
 
+  const sections = useMemo(
+    () => placeSections(book, ownShopsHere(book, { position, text, tonight }), venues.data ?? []),
+    [book, position, text, tonight, venues.data],
+  );
+  const listed = sections.length > 0;
   const reach = !nearby && isVenueText(text) ? words.countrywide : words.status[fix.status];
 
   function type(typed: string): void {
@@ -36,7 +45,12 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
   const refresh = (): Promise<unknown> =>
     Promise.all([lookAgain(), venues.isError && venues.refetch()]);
   const addShop = (start: ShopStart): void =>
-    navigation.navigate('ShopEdit', { ...start, position, hereOn: night });
+    navigation.navigate('ShopEdit', {
+      ...start,
+      position,
+      fixAwaited: isAwaited(fix.status),
+      hereOn: night,
+    });
 
   return (
     <Screen
@@ -44,7 +58,8 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
       header={
         <Header
           title={words.title}
-          subtitle={venues.isLoadingError ? words.noSignal : reach}
+          // Beneath the user's own shops, the failure might be out of sight.
+          subtitle={venues.isLoadingError && listed ? words.offline.title : reach}
           onBack={navigation.goBack}
           actions={<IconButton icon="locate-outline" label={words.lookAgain} onPress={refresh} />}
         >
@@ -58,7 +73,7 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
       footer={
         <Button
           variant="secondary"
-          icon="create-outline"
+
           title={words.enterMyself}
           onPress={() => addShop({ name: text.trim() })}
         />
@@ -67,9 +82,9 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
       <PlaceList
         position={position}
         text={text}
-        venues={venues.data}
+        sections={sections}
         above={<LocationNotice padded status={fix.status} onRetry={lookAgain} />}
-        below={(listed) => (
+        below={
           <SearchOutcome
             status={fix.status}
             venues={venues}
@@ -78,7 +93,7 @@ export default function HereNowScreen({ navigation }: ScreenProps<'HereNow'>): R
             listed={listed}
             onWiden={() => setWidened(true)}
           />
-        )}
+        }
         onVenue={(venue) => addShop({ venue })}
         onRefresh={refresh}
       />

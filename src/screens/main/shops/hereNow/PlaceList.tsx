@@ -1,21 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import type { Position } from '../../../../../domain/geo';
-import {
-  distanceTo,
-  ownShopsHere,
-  placeSections,
-  type PlaceSection,
-} from '../../../../../domain/hereNow';
+import { distanceTo, type PlaceSection } from '../../../../../domain/hereNow';
 import type { Shop } from '../../../../../domain/records';
 import { NEARBY_GROUP_CAP } from '../../../../../domain/venueSearch';
 import type { Venue } from '../../../../../domain/wire/venue';
-import { PullToRefresh, SectionBand } from '../../../../components/ui';
+import { PullToRefresh, SectionBand, useLargeText } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useBook } from '../../../../hooks/useBook';
 import { useResultsList } from '../../../../hooks/useResultsList';
-import { useTonight } from '../../../../hooks/useTonight';
 import ShopRow from '../ShopRow';
 import { useOpenShop } from '../useOpenShop';
 import VenueRow from '../venues/VenueRow';
@@ -35,10 +28,9 @@ function typeOf(entry: Entry): string {
 interface Props {
   position: Position | undefined;
   text: string;
-  venues: readonly Venue[] | undefined;
+  sections: readonly PlaceSection[];
   above: ReactElement;
-  /** Is told whether any place is listed. */
-  below(listed: boolean): ReactElement;
+  below: ReactElement;
   onVenue(venue: Venue): void;
   onRefresh(): Promise<unknown>;
 }
@@ -47,47 +39,41 @@ interface Props {
 export default function PlaceList({
   position,
   text,
-  venues,
+  sections,
   above,
   below,
   onVenue,
   onRefresh,
 }: Props): ReactElement {
-  const { headings, nearest } = useStrings().hereNow;
-  const account = useAccount();
-  const book = useBook();
-  const { shop: tonight } = useTonight();
+  const words = useStrings().hereNow;
+  const { tonight } = useAccount();
+  const large = useLargeText();
   const openShop = useOpenShop();
   const list = useResultsList<Entry>(text);
 
-  const own = useMemo(
-    () => ownShopsHere(book, { position, text, tonight }),
-    [book, position, text, tonight],
-  );
   const entries = useMemo(
-    () =>
-      placeSections(book, own, venues ?? []).flatMap((section): Entry[] => [
-        section,
-        ...section.places,
-      ]),
-    [book, own, venues],
+    () => sections.flatMap((section): Entry[] => [section, ...section.places]),
+    [sections],
   );
 
   async function checkIn({ id }: Shop): Promise<void> {
-    await account.tonight.checkIn(id);
+    await tonight.checkIn(id);
     openShop(id);
   }
 
+  function noteOn({ heading, places }: PlaceSection): string | undefined {
+    if (heading === 'own' || heading === 'recent') return words.tapToCheckIn;
+    return places.length === NEARBY_GROUP_CAP ? words.nearest(NEARBY_GROUP_CAP) : undefined;
+  }
+
   function drawEntry(entry: Entry): ReactElement {
-    if ('heading' in entry) {
-      const capped = entry.places.length === NEARBY_GROUP_CAP;
+    if ('heading' in entry)
       return (
         <SectionBand
-          note={capped ? nearest(NEARBY_GROUP_CAP) : undefined}
-          {...headings[entry.heading]}
+          title={words.headings[entry.heading]}
+          note={large ? undefined : noteOn(entry)}
         />
       );
-    }
     const distance = distanceTo(entry, position);
     return 'id' in entry ? (
       <ShopRow starred shop={entry} distance={distance} onPress={() => checkIn(entry)} />
@@ -105,7 +91,7 @@ export default function PlaceList({
       getItemType={typeOf}
       renderItem={({ item }) => drawEntry(item)}
       ListHeaderComponent={above}
-      ListFooterComponent={below(entries.length > 0)}
+      ListFooterComponent={below}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

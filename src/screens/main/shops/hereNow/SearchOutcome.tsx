@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Venue } from '../../../../../domain/wire/venue';
 import {
+  Banner,
   Button,
   EmptyState,
   ErrorState,
@@ -12,7 +13,7 @@ import {
 import { useStrings } from '../../../../context/LanguageContext';
 import { useRetryOnReconnect } from '../../../../hooks/useRetryOnReconnect';
 import { useVenueCredits } from '../../../../hooks/useVenueCredits';
-import type { Fix } from '../../../../store/locate';
+import { isAwaited, type Fix } from '../../../../store/locate';
 import VenueCredits from '../venues/VenueCredits';
 
 interface Props {
@@ -36,20 +37,27 @@ export default function SearchOutcome({
   listed,
   onWiden,
 }: Props): ReactElement {
-  const words = useStrings().hereNow;
+  const { actions, hereNow: words } = useStrings();
   const credits = useVenueCredits();
   useRetryOnReconnect(credits);
   // Before there is anything to search by, the credits tell whether the server is within reach.
   const call = named || nearby ? venues : credits;
   const found = Boolean(venues.data?.length);
 
+  if (venues.isLoadingError && listed) {
+    const retry = { title: actions.retry, onPress: venues.refetch };
+    return (
+      <Stack padded>
+        <Banner icon="cloud-offline-outline" message={words.offline.message} action={retry} />
+      </Stack>
+    );
+  }
   if (call.isLoadingError)
     return <ErrorState icon="cloud-offline-outline" {...words.offline} onRetry={call.refetch} />;
   if (venues.isFetching && !found) return <LoadingState message={words.searching} />;
   if (!named && !nearby) {
-    if (status === 'asking' || status === 'locating')
-      return <LoadingState message={words.locating} />;
-    if (status === 'slow') return <LoadingState message={words.slow} />;
+    if (isAwaited(status))
+      return <LoadingState message={status === 'slow' ? words.slow : words.locating} />;
     if (!listed) return <EmptyState icon="search-outline" tint="neutral" {...words.typeToSearch} />;
     return (
       <Stack padded>
