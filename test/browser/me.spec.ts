@@ -8,7 +8,8 @@ import { DEFAULT_LIMITS } from '../../server/limits/limits';
 import { tablesHolding } from '../support/database';
 import { aFriend, aShop, pullAll } from '../support/wireRecords';
 import { expect, test, type Phone } from './support';
-import { answer, button, openInMe, proveEmail } from './support/signInSteps';
+import { button } from './support/people';
+import { answer, openInMe, proveEmail } from './support/signInSteps';
 
 const SECRET = 'ツケが3000円';
 

@@ -3,11 +3,11 @@ import { PROVIDER_TITLES } from '../../domain/wire/social';
 import { newEmail } from '../support/server';
 import { aFriend } from '../support/wireRecords';
 import { expect, test } from './support';
+import { button } from './support/people';
 import {
   answer,
   approveAs,
   askForCode,
-  button,
   openInMe,
   proveEmail,
   providerPage,

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
+import { button } from './people';
 import type { Server } from './server';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Presses a button in the sheet that is asking something. */
 export const answer = (page: Page, name: string) =>
