@@ -260,6 +260,7 @@ describe('editions', () => {
     ['one of two gone', [a, b], [a]],
     ['two of three gone', [a, b, c], [c]],
     ['two of three replaced', [a, b, c], [a, ...street(10, 2)]],
+    ['half gone, and a hamlet with them', [...town, ...street(200, 3, 20_000)], town.slice(0, 10)],
     ['all but one of twenty gone', town, town.slice(0, 1)],
   ])('a file overwritten with %s leaves just its own venues', async (_what, older, newer) => {
     const asList = (nodes: OsmNode[]) =>
@@ -313,13 +314,17 @@ describe('editions', () => {
     ]);
   });
 
-  test('a village that an edition leaves out is kept until the operator removes it', async () => {
+  test("an edition removes a village's last bars", async () => {
     const city = street(100, 80);
     await load('map.json', overpass(...city, ...street(200, 3, 20_000)));
-    const report = await load('map.json', overpass(...city.slice(1)));
-    expect(report).toMatchObject({ removed: 1, replaced: { uncovered: 3 } });
-    expect(await removeSource(database.db, report.setAside!.id)).toMatchObject({ removed: 3 });
-    expect(await table()).toHaveLength(79);
+    expect(await load('map.json', overpass(...city))).toMatchObject({ removed: 3 });
+  });
+
+  test('removing a source leaves the venues that another has', async () => {
+    const { source } = await load('north.json', overpass(a, b, c));
+    await load('south.json', overpass(c, d));
+    expect(await removeSource(database.db, source!.id)).toMatchObject({ removed: 2 });
+    expect(await names()).toEqual(['店3', '店4']);
   });
 
   test('a file of another name replaces nothing, and says what it resembles', async () => {

@@ -3,13 +3,8 @@ import type { Services } from '../../context';
 import type { Database } from '../../db/database';
 import type { Credit } from './credit';
 import { readVenueFile } from './read/file';
-import { deleteSource, replaceListings, setAsideUncovered } from './store/listings';
-import {
-  findOlderEdition,
-  findOverlaps,
-  type OlderEdition,
-  type Overlap,
-} from './store/olderEdition';
+import { deleteSource, replaceListings } from './store/listings';
+import { findOlderEdition, findOverlaps, type Overlap } from './store/olderEdition';
 import { placeListings } from './store/place';
 import { addSource, lastSourceAt, updateSource, type Source } from './store/sources';
 import { stageListings, type Staged } from './store/stage';
@@ -30,11 +25,9 @@ export interface ImportReport extends VenueChanges, Pick<Staged, 'skipped' | 'wa
   /** Left out if it lists none. */
   source?: Source;
   isCreditAssumed?: boolean;
-  replaced?: OlderEdition;
+  replaced?: Overlap;
   /** What was imported from the same path before, if this is not its edition. */
   overwritten?: Source;
-  /** Now holds the older edition's venues that this one doesn't cover. */
-  setAside?: Source;
   /** The other sources of its kind whose venues it mostly has. */
   overlaps: Overlap[];
 }
@@ -70,7 +63,6 @@ export function importFile(
     const { id } =
       replaced?.source ??
       (await addSource(tx, { kind, fileName, path, credit: text, licence, changedAt }));
-    const setAside = replaced?.uncovered ? await setAsideUncovered(tx, replaced.source) : undefined;
     const { changed } = await replaceListings(tx, id);
     const source = await updateSource(tx, id, {
       fileName,
@@ -93,7 +85,6 @@ export function importFile(
         source.licence === licence,
       replaced,
       overwritten: replaced ? undefined : overwritten,
-      setAside,
       overlaps: overlaps.filter(
         ({ source: other, shared }) =>
           other.id !== id && other.path !== path && shared * 2 >= other.venues,

@@ -24,7 +24,7 @@ function countLines(changes: VenueChanges, skipped: Tally<string>): string[] {
 }
 
 function* sourceLines(report: ImportReport): Generator<string> {
-  const { source, venues, replaced, overwritten, setAside, overlaps } = report;
+  const { source, venues, replaced, overwritten, overlaps } = report;
   if (!source) {
     yield 'It lists no open place to eat or drink, so nothing was changed.';
   } else if (replaced) {
@@ -35,9 +35,6 @@ function* sourceLines(report: ImportReport): Generator<string> {
   }
   if (overwritten) {
     yield `Kept ${named(overwritten)}, which came from this path but has other venues or covers other ground. If it is an older edition: --remove ${overwritten.id}`;
-  }
-  if (replaced && setAside) {
-    yield `Kept ${figure(replaced.uncovered)} as source ${setAside.id}: this edition has nothing of their area or category. If they have closed: --remove ${setAside.id}`;
   }
   for (const { source: other, shared } of overlaps.slice(0, OVERLAPS_SHOWN)) {
     yield `Has ${figure(shared)} of the ${figure(other.venues)} in ${named(other)}, which stays. If that is an older edition: --remove ${other.id}`;

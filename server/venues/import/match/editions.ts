@@ -37,3 +37,21 @@ export function couldBeEdition(held: FileSummary, incoming: FileSummary, shared:
     shared >= held.venues / 4
   );
 }
+
+/**
+ * Distinguishes a newer edition from a smaller or overlapping extract. `uncoveredCount` is the
+ * number of `held` venues whose whole area or category is absent from `incoming`.
+ */
+export function hasSameCoverage(
+  held: FileSummary,
+  incoming: FileSummary,
+  sharedCount: number,
+  uncoveredCount: number,
+): boolean {
+  const droppedCount = held.venues - sharedCount;
+  const isOverwrittenBySubset =
+    held.path === incoming.path &&
+    sharedCount >= incoming.venues * 0.9 &&
+    uncoveredCount < droppedCount / 2;
+  return isOverwrittenBySubset || uncoveredCount <= held.venues * 0.05;
+}

@@ -1,8 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../../db/database';
 import { venueSources } from '../../../db/schema/venues';
-import { uncoveredIn } from './olderEdition';
-import { addSource, type Source } from './sources';
+import type { Source } from './sources';
 
 // Whatever adds or removes a listing notes its venue in `touched`, for `rebuildTouchedVenues`.
 
@@ -30,15 +29,6 @@ export async function replaceListings(
     )
     insert into touched table gone union table come`);
   return { changed: Boolean(rowCount) };
-}
-
-/** Moves the listings that the incoming file doesn't cover to a source of their own. */
-export async function setAsideUncovered(tx: Queries, source: Source): Promise<Source> {
-  const rest = await addSource(tx, source);
-  await tx.execute(
-    sql`update venue_listings set source_id = ${rest.id} where ${uncoveredIn(source.id)}`,
-  );
-  return rest;
 }
 
 export async function deleteSource(tx: Queries, sourceId: number): Promise<Source | undefined> {

@@ -65,7 +65,9 @@ function mayServeGuests(trade: string): boolean {
 
 /** 弁当屋 only sells; 一般食堂、弁当屋 also has seats. */
 function onlySells(business: string): boolean {
-  const items = business.replace(words.TAKEAWAY_REMARK, '').split(/[、,・/ ]/);
+  const items = business
+    .replace(words.TAKEAWAY_REMARK, '')
+    .split(/[、,・/& ]|及び|および|\((?=イートイン|店内)/);
   const others = items.filter((item) => !words.COUNTER_SALES.test(item));
   return others.length < items.length && !others.some((item) => words.SEATED.test(item));
 }
@@ -94,8 +96,11 @@ export function classifyLicence({
 
   // Some cities file grills and izakaya under one heading.
   const isGrill = words.GRILL.test(business) && words.GRILL.test(name);
-  const drinking = drinkingPlaceIn(name, words.BAR_NAME) ?? (isGrill ? undefined : byBusiness);
-  if (drinking) return { category: drinking };
+  const byName = drinkingPlaceIn(name, words.BAR_NAME);
+  if (byName) return { category: byName };
+  if (byBusiness && !isGrill) {
+    return { category: words.IZAKAYA_FARE.test(name) ? 'izakaya' : byBusiness };
+  }
 
   const isCafe = words.CAFE.test(`${business} ${name}`);
   if (
