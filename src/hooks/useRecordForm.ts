@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { z } from 'zod';
+import { withAdditions } from '../../domain/additions';
 import { memoSchema } from '../../domain/fields';
 import { canonical, sameValue } from '../../domain/text';
 import { useToast } from '../components/ui';
@@ -18,118 +19,146 @@ import { formDraftSchema } from '../store/formDraft';
 import type { Submission } from '../store/records';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
-/** The form holds a hidden memo only once the user has typed in it. */
+/** `hiddenMemo` is undefined until the user edits it. */
 const hiddenSchema = z.object({ hiddenMemo: memoSchema.optional() });
 export type Hidden = z.infer<typeof hiddenSchema>;
 
 interface Options<Typed, Parsed> {
   schema: z.ZodType<Parsed, Typed>;
-  /** Read once, when the form opens. */
+  /** The record's current values. Read on mount, and again on submit to merge concurrent edits. */
   initial: NoInfer<Parsed>;
-  /** Left out for a new record. */
+  /** Undefined for a new record. Changes when the record is merged into another. */
   id?: string;
-  save(submission: Submission<Parsed> & { before: Parsed }): Promise<unknown>;
-  /** Takes the form off its stack. Left out, it goes back. */
+  save(submission: NoInfer<Submission<Parsed> & { before: Parsed }>): Promise<unknown>;
+  /** Removes the form from its stack. Defaults to `navigation.goBack`. */
   onSaved?(id: string): unknown;
 }
 
 export interface RecordForm<Typed extends FieldValues, Parsed> extends Pick<LeaveGuard, 'leave'> {
   form: UseFormReturn<Typed & Hidden, unknown, Parsed & Hidden>;
   id: string;
-  /** For Save's `onPress`, which words a failure. The form then stays as it is. */
+  /** The Save button's `onPress`. On rejection the button shows the error and the form is kept. */
   submit(): Promise<void>;
 }
 
-/** A cleared choice is `null` in a form and missing in a record. */
-function changesBetween(before: FieldValues, values: FieldValues): [string, unknown][] {
+/** Treats `null` (a cleared form field) and `undefined` (an absent record field) as equal. */
+function listChangedEntries(before: FieldValues, values: FieldValues): [string, unknown][] {
   return Object.entries(values).filter(
     ([field, value]) => !sameValue(before[field] ?? null, value ?? null),
   );
 }
 
-/** A full disk mustn't interrupt typing or leaving. Save is what reports it. */
-async function quietly(write: Promise<void>): Promise<void> {
+/** A failed draft write must not interrupt typing or navigation. `submit` reports storage errors. */
+async function ignoreFailure(write: Promise<void>): Promise<void> {
   await Promise.allSettled([write]);
 }
 
 /**
- * The form of a screen that edits one record. Every change is kept as a draft under the screen's
- * name and params, until it is saved or discarded, and the same screen opens on that draft.
+ * The form of a screen that edits one record. Every change is stored as a draft, keyed by the
+ * route's name and params, until it is saved or discarded. The same route reopens that draft.
  */
 export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   schema,
   initial,
-  id: givenId,
+  id: recordId,
   save,
   onSaved,
 }: Options<Typed, Parsed>): RecordForm<Typed, Parsed> {
   const { actions, fields, forms, problems } = useStrings();
   const { random } = useServices();
-  const { drafts } = useAccount();
+  const { drafts, hiddenMemos } = useAccount();
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const toast = useToast();
-  const saves = useRef(0);
+  const submitCount = useRef(0);
 
-  const [{ route, key, id, before, start, resolver }] = useState(() => {
-    const key = canonical({ name, params: params ?? {} });
-    const draft = drafts.read(key, formDraftSchema);
-    // A saved record may have changed since. A new one keeps the night and shop it was begun with.
-    const before = givenId ? initial : { ...initial, ...draft?.before };
-    const typed = draft ? changesBetween(draft.before, draft.values) : [];
+  const [mounted] = useState(() => {
+    const draftKey = canonical({ name, params: params ?? {} });
+    const draft = drafts.read(draftKey, formDraftSchema);
+    // A stored record may be newer than its draft. A new record keeps the draft's night and shop.
+    const before = recordId ? initial : { ...initial, ...draft?.before };
+    const draftEntries = draft ? listChangedEntries(draft.before, draft.values) : [];
+    const id = recordId ?? draft?.id ?? random.uuid();
     return {
-      key,
+      id,
+      draftKey,
       before,
       route: { name, params },
-      id: givenId ?? draft?.id ?? random.uuid(),
-      start: { ...before, ...Object.fromEntries(typed) },
+      baseValues: { ...before, hiddenMemo: hiddenMemos.read(id), ...draft?.baseValues },
+      defaultValues: { ...before, ...Object.fromEntries(draftEntries) },
       resolver: zodResolver(schema.and(hiddenSchema)),
     };
   });
+  const { route, draftKey, before, defaultValues, resolver } = mounted;
+  const id = recordId ?? mounted.id;
+  /** For each field, the stored value that the form's value derives from: the merge base. */
+  const baseValues = useRef<FieldValues>(mounted.baseValues);
   const form = useForm<Typed & Hidden, unknown, Parsed & Hidden>({
     resolver,
-    defaultValues: start as DefaultValues<Typed & Hidden>,
+    defaultValues: defaultValues as DefaultValues<Typed & Hidden>,
   });
-  const [changed, setChanged] = useState(() => changesBetween(before, start).length > 0);
-  const { leave, hasLeft } = useLeaveGuard(changed, () => quietly(drafts.discard(key)));
-
-  const onOpen = useEffectEvent(() =>
-    changed ? toast(forms.restored) : void quietly(drafts.discard(key)),
+  const [isDirty, setIsDirty] = useState(
+    () => listChangedEntries(before, defaultValues).length > 0,
   );
+  const discardDraft = (): Promise<void> => ignoreFailure(drafts.discard(draftKey));
+  const { leave, hasLeft } = useLeaveGuard(isDirty, discardDraft);
+
+  /** Appends to each edited field the lines or chips that a sync or merge has stored since. */
+  function mergeConcurrentEdits(): void {
+    const storedValues: FieldValues = { ...initial, hiddenMemo: hiddenMemos.read(id) };
+    for (const [field, value] of listChangedEntries(before, form.getValues())) {
+      const merged = withAdditions(field, value, storedValues[field], baseValues.current[field]);
+      baseValues.current = { ...baseValues.current, [field]: storedValues[field] };
+      if (merged && !sameValue(merged, value)) form.setValue(field as never, merged as never);
+    }
+  }
+
+  const onMount = useEffectEvent(() => {
+    if (!isDirty) return void discardDraft();
+    mergeConcurrentEdits();
+    toast(forms.restored);
+  });
   const onChange = useEffectEvent((values: FieldValues) => {
     if (hasLeft()) return;
-    const worthKeeping = changesBetween(before, values).length > 0;
-    setChanged(worthKeeping);
-    void quietly(
-      worthKeeping
-        ? drafts.keep(key, { route, id, before, values: { ...values } })
-        : drafts.discard(key),
+    const changedEntries = listChangedEntries(before, values);
+    setIsDirty(changedEntries.length > 0);
+    if (changedEntries.length === 0) return void discardDraft();
+    const baseEntries = changedEntries.map(([field]) => [field, baseValues.current[field]]);
+    void ignoreFailure(
+      drafts.keep(draftKey, {
+        route,
+        id,
+        before,
+        values: { ...values },
+        baseValues: Object.fromEntries(baseEntries),
+      }),
     );
   });
   useEffect(() => {
-    onOpen();
+    onMount();
     return form.subscribe({
       formState: { values: true },
       callback: ({ values }) => onChange(values),
     });
   }, [form]);
 
-  async function store({ hiddenMemo, ...values }: Parsed & Hidden): Promise<void> {
+  async function saveValues({ hiddenMemo, ...values }: Parsed & Hidden): Promise<void> {
     if (hasLeft()) return;
     await save({ id, values: values as Parsed, before, hiddenMemo });
-    // The last try's "Couldn't save" may still be showing.
-    if (saves.current > 1) toast(actions.saved);
+    // Replaces the previous attempt's error toast, which may still be visible.
+    if (submitCount.current > 1) toast(actions.saved);
     await leave(() => (onSaved ? onSaved(id) : navigation.goBack()));
   }
 
-  /** Any other field takes the focus and shows its own problem. This one may be locked. */
-  function refuse(errors: FieldErrors): void {
+  /** Other fields show their errors inline. The hidden memo's field may be locked. */
+  function showHiddenMemoError(errors: FieldErrors): void {
     if (errors.hiddenMemo) toast(`${fields.hiddenMemo}: ${problems.tooLong}`, { tint: 'danger' });
   }
 
   function submit(): Promise<void> {
-    saves.current++;
-    return form.handleSubmit(store, refuse)();
+    submitCount.current++;
+    mergeConcurrentEdits();
+    return form.handleSubmit(saveValues, showHiddenMemoError)();
   }
 
   return { form, id, leave, submit };

@@ -64,7 +64,11 @@ export async function openAccount(
   const shelf = openShelf(services.storage, keys, userId);
   const online = createOnline(services.connect(token), closed, onUnauthorized);
   const sync = createSync(() => steps, clock, closed);
-  const now = (): number => clock.now() + syncProgress.getState().clockOffset;
+
+  function now(): number {
+    const { clockOffset, serverTime = 0 } = syncProgress.getState();
+    return Math.max(clock.now() + clockOffset, serverTime);
+  }
 
   const openingNotebook = openNotebook({ shelf, now, onEdited: sync.soon });
   const openingTonight = openTonight(shelf, clock, closed);

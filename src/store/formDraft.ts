@@ -8,5 +8,7 @@ export const formDraftSchema = z.object({
   id: z.string(),
   before: fieldsSchema,
   values: fieldsSchema,
+  /** For each changed field, the stored value that the edit derives from. */
+  baseValues: fieldsSchema,
 });
 export type FormDraft = z.infer<typeof formDraftSchema>;

@@ -52,6 +52,7 @@ export async function syncRecords({ notebook, progress, online, clock }: Needs):
     await progress.update(() => ({
       cursor: reply.reset ? null : reply.cursor,
       clockOffset,
+      serverTime: Date.parse(reply.serverTime),
       ...(level && { syncedAt: clock.now() }),
     }));
     if (!reply.reset) for (const kind of KINDS) await settle(kind);

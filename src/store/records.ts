@@ -83,9 +83,16 @@ export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs
     (kind: Exclude<Kind, 'friends'>) =>
     (submission: Submission<ShopInput | StaffInput | EncounterInput>): Promise<void> => {
       const { id, hiddenMemo } = submission;
-      return save(id, hiddenMemo, ({ tables }) => [
-        { kind, id, patch: edited(submission, tables.records[kind], id) } as Edit,
-      ]);
+      return save(id, hiddenMemo, (book) => {
+        const table = book.tables.records[kind];
+        const patch = edited(submission, table, id);
+        const edit = { kind, id, patch } as Edit;
+        const hasChanges = Boolean(hiddenMemo) || Object.keys(patch).length > 0;
+        // Recently deleted doesn't list staff or encounters. If another phone deleted one while
+        // its form was open, saving a change restores it.
+        const shouldRestore = kind !== 'shops' && hasChanges && table.get(id)?.deletedAt;
+        return shouldRestore ? [edit, ...restoreEdits(book, kind, id)] : [edit];
+      });
     };
 
   /** Hidden memos are joined on reading, so this writes one only if that would give another text. */

@@ -9,6 +9,8 @@ const syncProgressSchema = z.object({
   cursor: z.string().nullable(),
   /** What to add to the phone's time to get the server's. */
   clockOffset: z.number(),
+  /** `serverTime` of the last reply: a lower bound for edit stamps if the phone's clock is set back. */
+  serverTime: z.number().optional(),
   /** When records last came level with the server, by the phone's clock. */
   syncedAt: z.number().optional(),
   /** The unreadable values that have been made up for, and those the user is yet to hear of. */

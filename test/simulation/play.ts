@@ -16,6 +16,7 @@ function* writtenSince(
   before: ReturnType<typeof recordsOf>,
   phone: Phone,
   action: Action,
+  stepId: string,
 ): Generator<Written> {
   const after = recordsOf(phone);
   for (const kind of KINDS) {
@@ -28,7 +29,7 @@ function* writtenSince(
           !was || is.stamp > was.stamp,
           `${action} stamped ${field} no later than what it replaced`,
         );
-        yield { action, kind, id, field, ...is };
+        yield { action, stepId, kind, id, field, ...is };
       }
     }
   }
@@ -68,5 +69,6 @@ export async function play(world: World, { action, ...step }: Step, word: string
   phone.killAfterWrites(Infinity);
   if (action === 'relaunch')
     assert.deepEqual(recordsOf(phone), before, 'a restart changed the records');
-  if (offline) world.accounts[handset.account].written.push(...writtenSince(before, phone, action));
+  if (offline)
+    world.accounts[handset.account].written.push(...writtenSince(before, phone, action, word));
 }

@@ -10,6 +10,8 @@ import { createPrivacyWatch } from './privacyWatch';
 /** A field that an action of the user's stored. */
 export interface Written {
   action: Action;
+  /** Identifies the step that wrote the field. */
+  stepId: string;
   kind: Kind;
   id: string;
   field: string;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { recentlyDeleted } from '../../domain/deletion';
+import { encounterInputSchema } from '../../domain/fields';
 import { tablesHolding } from '../support/database';
 import { NIGHT, daysPass, nicknames, server, syncAll, twoPhones } from './setting';
 
@@ -81,4 +82,35 @@ test('a restore made in time but synced after the purge brings back the friend a
     expect(book.visitsOf(friendId)).toMatchObject([{ encounter: { date: NIGHT, note: word } }]);
   }
   expect(one.account.hiddenMemos.read(friendId)).toBe(`秘密${word}`);
+});
+
+test('a friend deleted after the phone’s clock fell back a year can be restored for 30 days', async () => {
+  const { one, friendId } = await regularAtShop();
+  await one.clock.advance(-365 * 86_400_000);
+  await one.account.records.remove('friends', friendId);
+  await one.sync();
+  expect(recentlyDeleted(one.book, one.account.now())).toMatchObject([{ daysLeft: 30 }]);
+});
+
+/** Opens an encounter's form on one phone, then deletes the encounter on the other. */
+async function deleteEncounterUnderOpenForm() {
+  const { one, two, friendId } = await regularAtShop();
+  const { encounter } = one.book.visitsOf(friendId)[0];
+  const form = { id: encounter.id, before: encounterInputSchema.parse(encounter) };
+  await two.account.records.remove('encounters', encounter.id);
+  await syncAll(two, one);
+  return { one, two, friendId, form };
+}
+
+test('saving a new note restores an encounter that another phone has just deleted', async () => {
+  const { one, two, friendId, form } = await deleteEncounterUnderOpenForm();
+  await one.account.records.saveEncounter({ ...form, values: { ...form.before, note: '転職' } });
+  await syncAll(one, two);
+  expect(two.book.visitsOf(friendId)).toMatchObject([{ encounter: { note: '転職' } }]);
+});
+
+test('saving an unchanged form leaves a deleted encounter deleted', async () => {
+  const { one, friendId, form } = await deleteEncounterUnderOpenForm();
+  await one.account.records.saveEncounter({ ...form, values: form.before });
+  expect(one.book.visitsOf(friendId)).toEqual([]);
 });

@@ -34,19 +34,19 @@ export default function FriendEditScreen({
   const book = useBook();
   const { night, shop } = useTonight();
   // Another phone may merge the friend away while this form is open. The edit follows them.
-  const homeOf = (id: string): string => book.person(id)?.id ?? id;
-  const friend = params.id ? book.tables.records.friends.get(homeOf(params.id)) : undefined;
+  const homeId = params.id && (book.person(params.id)?.id ?? params.id);
+  const friend = homeId ? book.tables.records.friends.get(homeId) : undefined;
   const shopId = params.shopId ?? shop?.id;
   const { hints, follows } = useProfileHints(friend);
 
   const { form, id, submit } = useRecordForm({
-    id: params.id,
+    id: homeId,
     schema: formSchema,
     initial: friend
       ? editableValues(friend)
       : { ...NO_TRAITS, memo: '', meeting: shopId ? { shopId, date: night } : undefined },
     save: ({ values: { meeting, ...values }, before: { meeting: offered, ...before }, ...rest }) =>
-      records.saveFriend({ ...rest, id: homeOf(rest.id), values, before }, meeting),
+      records.saveFriend({ ...rest, values, before }, meeting),
     onSaved: (saved) =>
       friend
         ? navigation.popTo('FriendDetail', { id: saved })
@@ -78,7 +78,7 @@ export default function FriendEditScreen({
         hints={hints}
         indexed
         autoFocus={!friend}
-        belowName={<DuplicateHint form={form} id={homeOf(id)} />}
+        belowName={<DuplicateHint form={form} id={id} />}
       />
       <FormTextField
         control={control}
@@ -87,7 +87,7 @@ export default function FriendEditScreen({
         limit={LIMITS.memo}
         multiline
       />
-      <HiddenMemoField form={form} recordId={homeOf(id)} />
+      <HiddenMemoField form={form} recordId={id} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { LIMITS, shopInputSchema } from '../../../../../domain/fields';
 import type { Shop } from '../../../../../domain/records';
 import HiddenMemoField from '../../../../components/HiddenMemoField';
@@ -29,9 +29,9 @@ export default function ShopEditScreen({
   // A draft that is reopened later, from People, may be far from the shop.
   const onTheSpot = navigation.getState().routes.some(({ name }) => name === 'HereNow');
   // Another phone may merge the shop away while this form is open. The edit follows it.
-  const homeOf = (id: string): string => book.shop(id)?.id ?? id;
-  const saved = params.id ? book.tables.records.shops.get(homeOf(params.id)) : undefined;
-  const [initial] = useState(() => shopInputSchema.safeParse(saved).data ?? startingValues(params));
+  const homeId = params.id && (book.shop(params.id)?.id ?? params.id);
+  const saved = homeId ? book.tables.records.shops.get(homeId) : undefined;
+  const initial = shopInputSchema.safeParse(saved).data ?? startingValues(params);
 
   async function arriveAt(shopId: string): Promise<void> {
     if (checksIn) await tonight.checkIn(shopId);
@@ -39,10 +39,10 @@ export default function ShopEditScreen({
   }
 
   const { form, id, submit, leave } = useRecordForm({
-    id: params.id,
+    id: homeId,
     schema: shopInputSchema,
     initial,
-    save: (submission) => records.saveShop({ ...submission, id: homeOf(submission.id) }),
+    save: records.saveShop,
     onSaved: (shopId) =>
       saved ? navigation.popTo('ShopDetail', { id: shopId }) : arriveAt(shopId),
   });
@@ -68,13 +68,7 @@ export default function ShopEditScreen({
       }
       footer={<Button title={actions.save} onPress={submit} />}
     >
-      <ShopNameFields
-        form={form}
-        id={homeOf(id)}
-        saved={saved}
-        start={params}
-        onKnown={showInstead}
-      />
+      <ShopNameFields form={form} id={id} saved={saved} start={params} onKnown={showInstead} />
       <FormTextField
         control={control}
         name="address"
@@ -99,7 +93,7 @@ export default function ShopEditScreen({
         limit={LIMITS.memo}
         multiline
       />
-      <HiddenMemoField form={form} recordId={homeOf(id)} />
+      <HiddenMemoField form={form} recordId={id} />
     </Screen>
   );
 }

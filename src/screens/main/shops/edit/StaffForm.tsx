@@ -59,7 +59,7 @@ export default function StaffForm({ shopId, id: givenId, header }: Props): React
     toast(shops.remove.done(name), {
       action: { title: actions.undo, onPress: () => records.restore('staff', id) },
     });
-    }
+  }
 
   return (
     <Screen
@@ -73,8 +73,13 @@ export default function StaffForm({ shopId, id: givenId, header }: Props): React
           action={{ title: actions.restore, onPress: () => records.restore('shops', shopId) }}
         />
       )}
-      {saved?.deletedAt && <Banner message={words.gone} action={{ title: actions.restore, onPress: () => records.restore('staff', id) }} />}
-<NameFields
+      {saved?.deletedAt && (
+        <Banner
+          message={words.gone}
+          action={{ title: actions.restore, onPress: () => records.restore('staff', id) }}
+        />
+      )}
+      <NameFields
         form={form}
         name="name"
         label={fields.name}
