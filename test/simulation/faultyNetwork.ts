@@ -1,57 +1,62 @@
 import type { WireReply } from '../support/phone';
-import type { Mishap } from './history';
+import type { NetworkFault } from './history';
 
 type Deliver = () => Promise<WireReply>;
 
-export type FaultyNetwork = ReturnType<typeof createFaultyNetwork>;
-
 /**
- * One phone's connection. Only one thing runs at a time in a history, so that it replays exactly:
- * a call either ends, or stalls on something held back until a later step lets that through.
+ * One phone's connection. A history runs one operation at a time so that it is deterministic: each
+ * either completes, or stalls until a later step runs its entry in `pendingDeliveries`.
  */
 export function createFaultyNetwork() {
-  const heldBack: (() => Promise<unknown>)[] = [];
-  let mishaps: (Mishap | undefined)[] = [];
-  let call: Promise<unknown> | undefined;
+  const pendingDeliveries: (() => Promise<unknown>)[] = [];
+  let faults: (NetworkFault | undefined)[] = [];
+  let operation: Promise<unknown> | undefined;
   let onStall = () => {};
 
-  const untilQuiet = () =>
-    Promise.race([call, new Promise<void>((resolve) => (onStall = resolve))]);
+  const waitUntilDoneOrStalled = () =>
+    Promise.race([operation, new Promise<void>((resolve) => (onStall = resolve))]);
 
-  function stall() {
+  /** Suspends the operation's remaining faults too, so that a sign-in meanwhile can't consume them. */
+  function stallOperation() {
+    const remainingFaults = faults;
+    faults = [];
     return new Promise<void>((resume) => {
-      heldBack.push(() => {
+      pendingDeliveries.push(() => {
+        faults = remainingFaults;
         resume();
-        return untilQuiet();
+        return waitUntilDoneOrStalled();
       });
       onStall();
     });
   }
 
   return {
-    heldBack,
-    get stalled() {
-      return call !== undefined;
+    pendingDeliveries,
+    get isStalled() {
+      return operation !== undefined;
     },
 
-    /** Resolves when `work` has ended or stalled. */
-    run(work: () => Promise<unknown>, planned: readonly (Mishap | undefined)[]) {
-      mishaps = [...planned];
-      call = work().finally(() => {
-        call = undefined;
-        mishaps = [];
+    /** Applies `plannedFaults` to the operation's requests in order. Resolves when it ends or stalls. */
+    runOperation(
+      start: () => Promise<unknown>,
+      plannedFaults: readonly (NetworkFault | undefined)[],
+    ) {
+      faults = [...plannedFaults];
+      operation = start().finally(() => {
+        operation = undefined;
+        faults = [];
       });
-      return untilQuiet();
+      return waitUntilDoneOrStalled();
     },
 
-    async carry(deliver: Deliver): Promise<WireReply> {
-      const mishap = mishaps.shift();
-      if (mishap === 'late' || mishap === 'repeated') heldBack.push(deliver);
-      if (mishap === 'late' || mishap === 'dropped') throw new Error('Timed out');
-      if (mishap === 'requestHeld') await stall();
+    async sendRequest(deliver: Deliver): Promise<WireReply> {
+      const fault = faults.shift();
+      if (fault === 'late' || fault === 'repeated') pendingDeliveries.push(deliver);
+      if (fault === 'late' || fault === 'dropped') throw new Error(`Timeout (fault: ${fault})`);
+      if (fault === 'requestHeld') await stallOperation();
       const reply = await deliver();
-      if (mishap === 'replyLost') throw new Error('Timed out');
-      if (mishap === 'replyHeld') await stall();
+      if (fault === 'replyLost') throw new Error(`Timeout (fault: ${fault})`);
+      if (fault === 'replyHeld') await stallOperation();
       return reply;
     },
   };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 /** What happens to one request. A `late` or `repeated` one reaches the server at a later step. */
-export const MISHAPS = [
+const NETWORK_FAULTS = [
   'dropped',
   'replyLost',
   'late',
@@ -9,7 +9,7 @@ export const MISHAPS = [
   'requestHeld',
   'replyHeld',
 ] as const;
-export type Mishap = (typeof MISHAPS)[number];
+export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 const WEIGHTS = {
   sync: 14,
@@ -52,8 +52,8 @@ const steps = fc.record({
   seed: below(2 ** 30),
   /** No time at all between steps makes stamps tie. */
   afterMs: fc.constantFrom(0, 0, 1, 1000, 60_000),
-  /** What befalls the step's first, second… request. */
-  mishaps: fc.array(sometimes(fc.constantFrom(...MISHAPS), 3), { maxLength: 4 }),
+  /** The fault, if any, for each of the step's requests in order. */
+  networkFaults: fc.array(sometimes(fc.constantFrom(...NETWORK_FAULTS), 3), { maxLength: 4 }),
   killAfterWrites: sometimes(below(6), 6),
 });
 

@@ -55,10 +55,10 @@ export async function play(world: World, { action, ...step }: Step, word: string
   phone.killAfterWrites(step.killAfterWrites ?? Infinity);
 
   if (offline) await offline(turn).catch(tolerate);
-  if (online && !network.stalled)
-    await network.run(() => online(turn).catch(tolerate), step.mishaps);
+  if (online && !network.isStalled)
+    await network.runOperation(() => online(turn).catch(tolerate), step.networkFaults);
   else if (online || action === 'deliver')
-    await network.heldBack.splice(step.seed % network.heldBack.length, 1)[0]?.();
+    await network.pendingDeliveries.splice(step.seed % network.pendingDeliveries.length, 1)[0]?.();
   if (action === 'signOut') {
     const account = dice.chance(0.3) ? 1 - handset.account : handset.account;
     const switching = phone.stores.session.signOut().then(() => handset.signIn(account));

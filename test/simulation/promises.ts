@@ -104,7 +104,7 @@ async function requireNoOrphans({ phone, secrets, account }: Handset) {
 /** Lets the network recover and the phones sync, then checks what Najimi promises. */
 export async function requirePromisesKept({ handsets, accounts, privacy }: World) {
   for (const { network } of handsets)
-    while (network.heldBack.length > 0) await network.heldBack.shift()!();
+    while (network.pendingDeliveries.length > 0) await network.pendingDeliveries.shift()!();
 
   for (const [account, { written }] of accounts.entries()) {
     const holders = handsets.filter(({ secrets }) => secrets.has(account));

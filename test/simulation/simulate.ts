@@ -4,6 +4,9 @@ import { play } from './play';
 import { requirePromisesKept } from './promises';
 import { createWorld, startBackend, type Backend } from './world';
 
+/** Reports a deadlock as a failure. A history normally takes under a second. */
+const HISTORY_TIMEOUT_MS = 60_000;
+
 /** Phones 0 and 1 start on one account with a few records in common, so that their edits collide. */
 const OPENING: [phone: number, Action][] = [
   [0, 'addShop'],
@@ -30,7 +33,7 @@ async function live(backend: Backend, { skews, steps }: History) {
     action,
     seed,
     afterMs: 0,
-    mishaps: [],
+    networkFaults: [],
     killAfterWrites: undefined,
   }));
   for (const [index, step] of [...opening, ...steps].entries()) {
@@ -58,6 +61,7 @@ export async function simulate({ count, seed, shrink = true, onHistory }: Option
     await fc.assert(property, {
       numRuns: count,
       seed,
+      timeout: HISTORY_TIMEOUT_MS,
       endOnFailure: !shrink,
       includeErrorInReport: true,
     });

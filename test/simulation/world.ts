@@ -65,7 +65,7 @@ export async function createWorld(backend: Backend, skews: number[]) {
     };
     phone.network = (request, deliver) => {
       const answered = privacy.sent(handset.account, index, request);
-      return network.carry(async () => {
+      return network.sendRequest(async () => {
         const reply = await deliver();
         answered(reply);
         return reply;
