@@ -25,7 +25,7 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackP
 export type StackNavigation = NativeStackNavigationProp<StackParams>;
 
 export type Routes<Params> = {
-  [Name in keyof Params & ScreenName]?: {
+  [Name in keyof Params & ScreenName]: {
     screen: ComponentType<ScreenProps<Name>>;
     /** A form hides the tab bar: its Save takes that place, and a stray tap can't leave it. */
     form?: boolean;

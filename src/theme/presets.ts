@@ -57,8 +57,8 @@ export const presets: Record<Language, Record<Preset, TextStyle>> = {
 
 /** Text that is large already, or boxed in, grows less with the phone's text size. */
 export const maxTextScales: Partial<Record<Preset, number>> = {
+  code: 1.1,
   display: 1.2,
-  code: 1.2,
   tab: 1.2,
   badge: 1.3,
   title: 1.4,

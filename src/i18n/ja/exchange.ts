@@ -15,7 +15,7 @@ export const exchange: Strings['exchange'] = {
   },
   nickname: {
     title: 'ニックネームを決めましょう',
-    message: '交換した相手には、この名前で表示されます。',
+    message: '交換した相手に表示される名前です。',
   },
   id: 'ID',
   copyId: 'IDをコピー',
@@ -77,10 +77,10 @@ export const exchange: Strings['exchange'] = {
     theySee: (fields) => `あなたの${fields}が相手に伝わります。`,
     theySeeNothing: '公開中の項目がないため、あなたの情報は伝わりません。',
     theySeeNow: (fields) => `あなたの${fields}が相手に見えています。`,
-    maybeKnown: { friends: 'もしかして、この人？', shops: 'もしかして、このお店？' },
+    maybeKnown: { friends: 'この人かも？', shops: 'このお店かも？' },
     mergeInto: '登録済みと統合',
     mergeIntoNamed: (name) => `登録済みと統合：${name}`,
-    mergeHint: '別の名前で登録しているときに',
+    mergeHint: '別の名前で登録済みなら',
     others: 'ほかを探す',
     linkQuestion: (name) => `「${name}」に統合しますか？`,
     linkConsequence:

@@ -40,7 +40,7 @@ export const hereNow: Strings['hereNow'] = {
   searching: '検索しています…',
   typeToSearch: { title: '店名で探せます', message: '店名かよみがなを2文字以上入力してください。' },
   elsewhere: 'ほかのお店は店名で検索できます',
-  offline: { title: '検索には通信が必要です', message: '自分で入力すれば、圏外でも登録できます。' },
+  offline: { title: '検索には通信が必要です', message: '手入力なら圏外でも登録できます。' },
   nothingNearby: (besidesMine) => ({
     title: besidesMine ? 'ほかのお店は見つかりません' : '近くにお店が見つかりません',
     message: '店名で検索するか、自分で入力してください。',

@@ -8,7 +8,7 @@ export const profile: Strings['profile'] = {
   publicButEmpty: '未入力',
   noNickname: 'ニックネームなし',
   othersSee: '相手からの見え方',
-  audience: 'QRコードやIDを知っている人に見えます',
+  audience: 'QRやIDを知っている人に見えます',
   nothingPublic: '公開中の項目はありません',
   nothingPublicHint: '公開中の項目がないため、呼び名は相手が入力します。',
   publicNow: (fields) => `公開中：${fields}`,

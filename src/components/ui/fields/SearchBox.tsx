@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../../context/LanguageContext';
 import { colors, sizes } from '../../../theme';
 import IconButton from '../controls/IconButton';
+import { useLargeText } from '../layout/useLargeText';
 import Frame from './Frame';
 import TextEntry, { type TextEntryProps } from './TextEntry';
 
@@ -14,14 +15,15 @@ interface Props extends Pick<
 }
 
 export default function SearchBox({ label, placeholder = label, ...entry }: Props): ReactElement {
-  const { controls } = useStrings();
+  const { actions, controls } = useStrings();
+  const isLargeText = useLargeText();
   const [focused, setFocused] = useState(false);
   return (
     <Frame icon="search-outline" focused={focused} style={styles.box}>
       <TextEntry
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLargeText ? actions.search : placeholder}
         autoCapitalize="none"
         enterKeyHint="search"
         onFocusChange={setFocused}

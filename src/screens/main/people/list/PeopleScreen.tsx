@@ -52,7 +52,7 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>): Rea
         >
           <SearchBox
             label={people.search.label}
-            placeholder={largeText ? actions.search : people.search.placeholder}
+            placeholder={people.search.placeholder}
             value={typed}
             onChangeText={setTyped}
           />
