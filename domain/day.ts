@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -25,6 +25,7 @@ export function shiftDay(day: string, days: number): string {
   return dayAt(addDays(localDate(day), days));
 }
 
+/** `Date.parse` reads a day as UTC midnight, so daylight saving time can't affect the result. */
 export function daysBetween(from: string, to: string): number {
-  return differenceInCalendarDays(localDate(to), localDate(from));
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }

@@ -4,7 +4,8 @@ import type { Storage } from '../../device/storage';
 import { createCollection, type Collection, type CollectionSpec } from './collection';
 import { createDocument, type Document } from './document';
 import { StorageFailure } from './failures';
-import { decode, encode } from './format';
+import { encode } from './format';
+import { readBuckets } from './readBuckets';
 
 const ROOT = 'najimi';
 
@@ -36,17 +37,6 @@ export async function eraseShelf(storage: Storage, owner: string, first: string)
   }
 }
 
-/** One bad value fails a bulk read, so after a failure each is read alone. */
-async function readEach(storage: Storage, keys: string[]): Promise<(string | undefined)[]> {
-  if (keys.length === 0) return [];
-  try {
-    return await storage.read(keys);
-  } catch {
-    const reads = await Promise.allSettled(keys.map((key) => storage.read([key])));
-    return reads.map((read) => (read.status === 'fulfilled' ? read.value[0] : undefined));
-  }
-}
-
 /** `keys` are all of storage's keys, as they stand now. */
 export function openShelf(storage: Storage, keys: readonly string[], owner: string): Shelf {
   const writes = new Mutex();
@@ -64,29 +54,17 @@ export function openShelf(storage: Storage, keys: readonly string[], owner: stri
     }
   }
 
-  async function collection<T>(spec: CollectionSpec<T>): Promise<Collection<T>> {
+  async function openCollection<T>(spec: CollectionSpec<T>): Promise<Collection<T>> {
     const prefix = `${prefixOf(owner)}${spec.name}/`;
-    const numbers = keys
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => Number(key.slice(prefix.length)))
-      .sort((a, b) => a - b);
-    const values = await readEach(
-      storage,
-      numbers.map((number) => prefix + number),
-    );
-    const itemsSchema = spec.schema.array();
-    const buckets = numbers.map((number, index) => ({
-      number,
-      items: decode(itemsSchema, values[index] ?? ''),
-    }));
+    const buckets = await readBuckets(storage, keys, prefix, spec.schema);
     for (const { number, items } of buckets) if (!items) unreadable.push(`${spec.name}/${number}`);
     return createCollection(spec, buckets, (number, items) => write(prefix + number, items));
   }
 
   return {
-    collection,
+    collection: openCollection,
     async document(name, schema, initial) {
-      const stored = await collection({ name, schema, bucketSize: 1, idOf: () => name });
+      const stored = await openCollection({ name, schema, bucketSize: 1, idOf: () => name });
       return createDocument(stored.items.get(name) ?? initial, (value) =>
         stored.put([schema.parse(value)]),
       );
