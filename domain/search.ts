@@ -30,17 +30,17 @@ export function termsOf(query: string): Term[] {
   return words.map((word) => ({ word, kana: kanaPattern(word) }));
 }
 
-/** How far one must read before every term has begun, or -1 if one never occurs. */
-function reach(terms: readonly Term[], folded: string): number {
-  let furthest = 0;
+/** The highest index in `folded` at which one of `terms` first occurs, or -1 if one is absent. */
+function findMatchIndex(terms: readonly Term[], folded: string): number {
+  let maxIndex = 0;
   for (const { word, kana } of terms) {
-    let at = folded.indexOf(word);
-    const spelt = kana ? folded.search(kana) : -1;
-    if (spelt >= 0 && (at < 0 || spelt < at)) at = spelt;
-    if (at < 0) return -1;
-    if (at > furthest) furthest = at;
+    let index = folded.indexOf(word);
+    const kanaIndex = kana ? folded.search(kana) : -1;
+    if (kanaIndex >= 0 && (index < 0 || kanaIndex < index)) index = kanaIndex;
+    if (index < 0) return -1;
+    if (index > maxIndex) maxIndex = index;
   }
-  return furthest;
+  return maxIndex;
 }
 
 /** Whether all that matches `terms` is sure to have matched `earlier`. */
@@ -52,9 +52,10 @@ function narrows(terms: readonly Term[], earlier: readonly Term[]): boolean {
 
 /** Every word must occur, as typed or as the kana that it spells. */
 export function matches(query: string, text: string): boolean {
-  return reach(termsOf(query), fold(text)) >= 0;
+  return findMatchIndex(termsOf(query), fold(text)) >= 0;
 }
 
+/** `mainTexts` starts with the item's name and its reading. */
 export function searchable<T>(
   item: T,
   mainTexts: string[],
@@ -66,25 +67,34 @@ export function searchable<T>(
   return { item, folded, mainLength: main.length };
 }
 
+/** Whether `index` is the start of the first or second line of `folded`: a name or its reading. */
+function isStartOfName(folded: string, index: number): boolean {
+  return index === 0 || (folded[index - 1] === '\n' && folded.indexOf('\n') === index - 1);
+}
+
 /**
- * Finds the matching items: those matched by their main text first, and otherwise in the given
- * order. While a query grows, only its last matches are looked through.
+ * Returns a search over `entries`. It ranks names and readings that start with the query first, then
+ * other matches in the main text, then the rest; ties keep the order of `entries`. A query that
+ * narrows the previous one scans only the previous matches.
  */
 export function createSearch<T>(entries: readonly Searchable<T>[]): (query: string) => T[] {
-  let last = { terms: termsOf(''), found: entries };
+  let previous = { terms: termsOf(''), matchedEntries: entries };
   return (query) => {
     const terms = termsOf(query);
-    const found: Searchable<T>[] = [];
-    const first: T[] = [];
-    const rest: T[] = [];
-    for (const entry of narrows(terms, last.terms) ? last.found : entries) {
-      const at = reach(terms, entry.folded);
-      if (at < 0) continue;
-      found.push(entry);
-      (at < entry.mainLength ? first : rest).push(entry.item);
+    const matchedEntries: Searchable<T>[] = [];
+    const nameMatches: T[] = [];
+    const mainMatches: T[] = [];
+    const otherMatches: T[] = [];
+    for (const entry of narrows(terms, previous.terms) ? previous.matchedEntries : entries) {
+      const matchIndex = findMatchIndex(terms, entry.folded);
+      if (matchIndex < 0) continue;
+      matchedEntries.push(entry);
+      if (matchIndex >= entry.mainLength) otherMatches.push(entry.item);
+      else if (isStartOfName(entry.folded, matchIndex)) nameMatches.push(entry.item);
+      else mainMatches.push(entry.item);
     }
-    last = { terms, found };
-    return first.concat(rest);
+    previous = { terms, matchedEntries };
+    return nameMatches.concat(mainMatches, otherMatches);
   };
 }
 

@@ -76,6 +76,21 @@ test('a match in the main text ranks first, and no word spans two texts', () => 
   expect(createSearch(entries)('わいん')).toEqual(['drink', 'memo']);
 });
 
+test.each(['は', 'ha'])('%s lists names that start so before a drink that does', (query) => {
+  const entries = [
+    searchable('drink', ['葵', 'あおい', 'ハイボール']),
+    searchable('middle of reading', ['青橋', 'あおはし']),
+    searchable('reading', ['林', 'はやし']),
+    searchable('nickname', ['ハル', '']),
+  ];
+  expect(createSearch(entries)(query)).toEqual([
+    'reading',
+    'nickname',
+    'drink',
+    'middle of reading',
+  ]);
+});
+
 test('an excerpt shows the match as it was written', () => {
   const [term] = termsOf('びーる');
   expect(excerptOf(term, '先月の終わりに会ったときは、黒ﾋﾞｰﾙを\n飲んでいた')).toEqual({
