@@ -149,15 +149,14 @@ export function likelyShops(book: Book, signs: ShopSigns): Shop[] {
 }
 
 /**
- * Pairs each friend with one earlier look-alike, so 200 namesakes make 199 pairs, not 19,900. Once
- * a pair is settled the next takes its place, so every pair comes up in the end.
+ * Pairs each friend and shop with one earlier likely duplicate, so 200 equal names make 199 pairs,
+ * not 19,900. Resolving a pair exposes the next, so every pair is eventually listed.
  */
-export function duplicateFriends(book: Book, hasEnded: HasEnded): DuplicatePair<Person>[] {
-  return friends.pairs(book, (a, b) => !linksDiffer(a.friend, b.friend, hasEnded));
-}
-
-export function duplicateShops(book: Book): DuplicatePair<Shop>[] {
-  return shops.pairs(book);
+export function findDuplicatePairs(book: Book, hasEnded: HasEnded): DuplicatePair<Person | Shop>[] {
+  return [
+    ...friends.pairs(book, (a, b) => !linksDiffer(a.friend, b.friend, hasEnded)),
+    ...shops.pairs(book),
+  ];
 }
 
 /** Remembers that two records are not the same or, for Undo, forgets it again. */

@@ -1,7 +1,7 @@
 import type { Traits } from '../fields';
 import { notedTraits } from '../published';
 import type { Shop, Staff } from '../records';
-import { excerptOf, searchable, termsOf, type Excerpt, type Searchable } from '../search';
+import { excerptOf, searchable, type Excerpt, type Searchable, type Term } from '../search';
 import type { Person } from './filing';
 import type { Visit } from './visits';
 
@@ -77,9 +77,9 @@ export function searchableBy<T>(item: T, clues: readonly Clue[]): Searchable<T> 
   return searchable(item, main, other);
 }
 
-/** For each word of the query, the first clue that holds it. */
-export function reasonsFor(query: string, clues: readonly Clue[]): Reason[] {
-  return termsOf(query).flatMap((term) => {
+/** For each of `terms`, the first of `clues` that contains it. */
+export function findReasons(terms: readonly Term[], clues: readonly Clue[]): Reason[] {
+  return terms.flatMap((term) => {
     for (const { field, text } of clues) {
       const excerpt = excerptOf(term, text);
       if (excerpt) return { field, ...excerpt };

@@ -2,8 +2,7 @@ import { expect, test } from 'vitest';
 import { createBookKeeper } from '../../domain/book/book';
 import {
   distinctionEdits,
-  duplicateFriends,
-  duplicateShops,
+  findDuplicatePairs,
   likelyFriends,
   likelyShops,
 } from '../../domain/duplicates';
@@ -52,7 +51,9 @@ test.each([
   [{ phone: 'なし' }, { phone: 'なし' }, undefined],
 ])('shops %j and %j share: %s', (a, b, likeness) => {
   const [first, second] = [aShop({ name: 'あ', ...a }), aShop({ name: 'か', ...b })];
-  expect(duplicateShops(bookOf({ shops: [first, second] }))[0]?.likeness).toBe(likeness);
+  expect(findDuplicatePairs(bookOf({ shops: [first, second] }), noneEnded)[0]?.likeness).toBe(
+    likeness,
+  );
   expect(likelyShops(bookOf({ shops: [first] }), second)).toEqual(likeness ? [first] : []);
 });
 
@@ -60,13 +61,13 @@ test('namesakes with different links are no pair until one link has ended', () =
   const book = bookOf({
     friends: ['p', 'q'].map((linkedProfileId) => aFriend({ linkedProfileId })),
   });
-  expect(duplicateFriends(book, noneEnded)).toEqual([]);
-  expect(duplicateFriends(book, (id) => id === 'p')).toHaveLength(1);
+  expect(findDuplicatePairs(book, noneEnded)).toEqual([]);
+  expect(findDuplicatePairs(book, (id) => id === 'p')).toHaveLength(1);
 });
 
 test('200 namesakes make 199 pairs', () => {
   const friends = Array.from({ length: 200 }, () => aFriend());
-  expect(duplicateFriends(bookOf({ friends }), noneEnded)).toHaveLength(199);
+  expect(findDuplicatePairs(bookOf({ friends }), noneEnded)).toHaveLength(199);
 });
 
 test('saying "not the same" again and again brings up every pair once', () => {
@@ -74,7 +75,7 @@ test('saying "not the same" again and again brings up every pair once', () => {
   let book = keeper.apply({ friends: Array.from({ length: 6 }, () => aFriend()) });
   const asked: string[] = [];
   for (let turn = 0; turn < 15; turn++) {
-    const [{ first, second }] = duplicateFriends(book, noneEnded);
+    const [{ first, second }] = findDuplicatePairs(book, noneEnded);
     asked.push([first.id, second.id].sort().join());
     const friends = distinctionEdits(book, 'friends', [first.id, second.id], true).map(
       ({ id, patch }) => ({ ...book.person(id)!.friend, ...patch }),
@@ -82,7 +83,7 @@ test('saying "not the same" again and again brings up every pair once', () => {
     book = keeper.apply({ friends });
   }
   expect(new Set(asked).size).toBe(15);
-  expect(duplicateFriends(book, noneEnded)).toEqual([]);
+  expect(findDuplicatePairs(book, noneEnded)).toEqual([]);
 });
 
 test('"not the same" outlasts a merge of either record', () => {
@@ -92,6 +93,6 @@ test('"not the same" outlasts a merge of either record', () => {
     [target, other, { ...source, distinctFrom: [other.id] }],
     [target, source, { ...other, distinctFrom: [source.id] }],
   ]) {
-    expect(duplicateFriends(bookOf({ friends }), noneEnded)).toEqual([]);
+    expect(findDuplicatePairs(bookOf({ friends }), noneEnded)).toEqual([]);
   }
 });

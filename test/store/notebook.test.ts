@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { personClues, reasonsFor } from '../../domain/book/clues';
+import { personClues, findReasons } from '../../domain/book/clues';
+import { termsOf } from '../../domain/search';
 import { shownValues } from '../../domain/published';
 import { NO_SIGNAL, friendInput, signedInPhone } from '../support/phone';
 import { NIGHT, nicknames, server, syncAll, twoPhones } from './setting';
@@ -100,7 +101,9 @@ test('a forgotten name is found by looks, memo, note and shop, never by hidden m
     [],
   ]);
   expect(phone.book.findStaff('abc 大将').map(({ staff }) => staff.name)).toEqual(['源さん']);
-  expect(reasonsFor('めがね 阪神', personClues(phone.book.person(ken)!, []))).toMatchObject([
+  expect(
+    findReasons(termsOf('めがね 阪神'), personClues(phone.book.person(ken)!, [])),
+  ).toMatchObject([
     { field: 'appearance', match: 'メガネ' },
     { field: 'memo', match: '阪神' },
   ]);

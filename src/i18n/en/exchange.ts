@@ -1,4 +1,5 @@
 import { SHARE_ID_LENGTH } from '../../../domain/shareCode';
+import { formatCount } from '../formatCount';
 
 const ENDS_FOR_BOTH =
   'The exchange ends for both of you. They keep what they have seen, and your ID stops working for them unless you add them yourself.';
@@ -96,7 +97,7 @@ export const exchange = {
     mayBe: (name: string): string => `May be ${name}, whom you know`,
     add: (name: string): string => `Add ${name}`,
     removeNamed: (name: string): string => `Remove ${name}`,
-    more: (count: number): string => `Show more (${count.toLocaleString('en')})`,
+    more: (count: number): string => `Show more (${formatCount(count)})`,
     ended: { title: 'This exchange has ended', message: 'Scan their QR code to start another.' },
   },
   remove: {

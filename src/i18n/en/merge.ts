@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../domain/fields';
 import { RESTORE_DAYS } from '../../../domain/purge';
+import { formatCount } from '../formatCount';
 import { plural } from './plural';
 
 export const merge = {
@@ -72,7 +73,7 @@ export const merge = {
     title: 'Recently deleted',
     subtitle: `Kept for ${RESTORE_DAYS} days`,
     count: (count: number): string =>
-      count ? `${count.toLocaleString('en')} can be restored` : 'Nothing here',
+      count ? `${formatCount(count)} can be restored` : 'Nothing here',
     on: (when: string): string => `Deleted ${when}`,
     mergedInto: (name: string): string => `Merged into ${name}`,
     daysLeft: (days: number): string => `${plural(days, 'day')} left`,

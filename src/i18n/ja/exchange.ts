@@ -1,5 +1,6 @@
 import { SHARE_ID_LENGTH } from '../../../domain/shareCode';
 import type { Strings } from '../en';
+import { formatCount } from '../formatCount';
 
 const ENDS_FOR_BOTH =
   'お互いの連携が終了します。すでに届いた内容は相手に残りますが、あなたから追加し直さない限り、相手はあなたのIDを使えなくなります。';
@@ -98,7 +99,7 @@ export const exchange: Strings['exchange'] = {
     mayBe: (name) => `登録済みの「${name}」かも？`,
     add: (name) => `${name}を追加`,
     removeNamed: (name) => `${name}との交換を解除`,
-    more: (count) => `もっと見る（あと${count.toLocaleString('ja')}人）`,
+    more: (count) => `もっと見る（あと${formatCount(count)}人）`,
     ended: {
       title: 'この交換は解除されています',
       message: 'QRコードを読み取ると、もう一度交換できます。',

@@ -1,12 +1,11 @@
 import { LIMITS } from '../../../domain/fields';
 import { RESTORE_DAYS } from '../../../domain/purge';
 import type { Strings } from '../en';
-
-const figure = (count: number): string => count.toLocaleString('ja');
+import { formatCount } from '../formatCount';
 
 export const merge: Strings['merge'] = {
   title: '統合',
-  encounters: (count) => (count ? `会った記録${figure(count)}件` : '会った記録なし'),
+  encounters: (count) => (count ? `会った記録${formatCount(count)}件` : '会った記録なし'),
   staff: (count) => `スタッフ${count}人`,
   target: {
     title: '統合先を選ぶ',
@@ -31,7 +30,7 @@ export const merge: Strings['merge'] = {
   noHiddenMemo: 'どちらにも秘密メモはありません。',
   trim: {
     chips: (over) => `${LIMITS.chips}個まで残せます。あと${over}個外してください。`,
-    text: (over) => `合わせると上限を超えます。あと${figure(over)}文字減らしてください。`,
+    text: (over) => `合わせると上限を超えます。あと${formatCount(over)}文字減らしてください。`,
     locked: '合わせると上限を超えます。開いて短くしてください。',
     first: (fields) => `上限を超えています：${fields}`,
   },
@@ -50,7 +49,7 @@ export const merge: Strings['merge'] = {
   duplicates: {
     title: '重複の候補',
     subtitle: '自動で統合されることはありません',
-    count: (count) => (count ? `${figure(count)}組あります` : 'ありません'),
+    count: (count) => (count ? `${formatCount(count)}組あります` : 'ありません'),
     likeness: {
       link: '連携先が一致',
       name: '名前が一致',
@@ -70,7 +69,7 @@ export const merge: Strings['merge'] = {
   deleted: {
     title: '最近削除した項目',
     subtitle: `${RESTORE_DAYS}日間は復元できます`,
-    count: (count) => (count ? `${figure(count)}件を復元できます` : 'ありません'),
+    count: (count) => (count ? `${formatCount(count)}件を復元できます` : 'ありません'),
     on: (when) => `${when}に削除`,
     mergedInto: (name) => `統合先：${name}`,
     daysLeft: (days) => `あと${days}日`,

@@ -1,7 +1,8 @@
 import { RESTORE_DAYS } from '../../../domain/purge';
 import type { Strings } from '../en';
+import { formatCount } from '../formatCount';
 
-const headcount = (count: number): string => `${count.toLocaleString('ja')}人`;
+const headcount = (count: number): string => `${formatCount(count)}人`;
 
 export const people: Strings['people'] = {
   count: (count) => `顔なじみ ${headcount(count)}`,

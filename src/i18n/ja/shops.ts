@@ -1,11 +1,10 @@
 import type { Strings } from '../en';
-
-const figure = (count: number): string => count.toLocaleString('ja');
+import { formatCount } from '../formatCount';
 
 export const shops: Strings['shops'] = {
-  count: (count) => `なじみの店 ${figure(count)}軒`,
+  count: (count) => `なじみの店 ${formatCount(count)}軒`,
   add: 'お店を追加',
-  known: (count) => `顔なじみ${figure(count)}人`,
+  known: (count) => `顔なじみ${formatCount(count)}人`,
   empty: {
     title: '登録したお店はありません',
     message: '今いるお店は「いまここ」から\nすぐに登録できます。',
@@ -41,7 +40,7 @@ export const shops: Strings['shops'] = {
     title: 'ここで会った人',
     add: { title: '追加', label: 'ここで会った人を追加' },
     none: 'まだいません。会った人を追加しておくと、次に来たとき名前がすぐわかります。',
-    all: (count) => `すべて見る（${figure(count)}人）`,
+    all: (count) => `すべて見る（${formatCount(count)}人）`,
     allHint: '見た目やお酒からも探せます',
     search: 'ここで会った人を検索',
     quoted: (note) => `「${note}」`,
@@ -95,7 +94,7 @@ export const shops: Strings['shops'] = {
   remove: {
     title: (name) => `「${name}」を削除しますか？`,
     question: (count) =>
-      `このお店で会った記録が${figure(count)}件あります。残した記録は「不明なお店」と表示されます。`,
+      `このお店で会った記録が${formatCount(count)}件あります。残した記録は「不明なお店」と表示されます。`,
     message:
       'スタッフも削除されます。30日以内なら、マイページの「最近削除した項目」から復元できます。',
     keep: '記録を残して削除',

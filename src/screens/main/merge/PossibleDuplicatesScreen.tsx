@@ -1,19 +1,22 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findDuplicatePairs } from '../../../../domain/duplicates';
 import RecordList from '../../../components/RecordList';
 import { EmptyState, Header, Screen, Settling } from '../../../components/ui';
+import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
 import type { ScreenProps } from '../../../navigation/types';
 import { space } from '../../../theme';
 import DuplicateCard from './DuplicateCard';
-import { useDuplicates } from './useDuplicates';
 
 export default function PossibleDuplicatesScreen({
   navigation,
 }: ScreenProps<'PossibleDuplicates'>): ReactElement {
   const words = useStrings().merge.duplicates;
-  const pairs = useDuplicates(useBook());
+  const book = useBook();
+  const { links } = useAccount();
+  const pairs = useMemo(() => findDuplicatePairs(book, links.hasEnded), [book, links]);
   return (
     <Screen
       variant={pairs.length > 0 ? 'list' : 'page'}

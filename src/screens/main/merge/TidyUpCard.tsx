@@ -1,39 +1,47 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import type { Book } from '../../../../domain/book/book';
 import { recentlyDeleted } from '../../../../domain/deletion';
+import { findDuplicatePairs } from '../../../../domain/duplicates';
 import { Card, ListRow } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
 import { useBook } from '../../../hooks/useBook';
 import type { StackNavigation } from '../../../navigation/types';
-import { useDuplicates } from './useDuplicates';
 
 /** Me's way to Possible duplicates and Recently deleted. */
 export default function TidyUpCard(): ReactElement {
   const { duplicates, deleted } = useStrings().merge;
   const navigation = useNavigation<StackNavigation>();
-  const { now } = useAccount();
+  const { links, now } = useAccount();
 
-  // The counts take a pass over every record, which a save on another tab shouldn't pay for.
-  const latest = useBook();
-  const [book, setBook] = useState(latest);
-  if (useIsFocused() && book !== latest) setBook(latest);
-  const pairs = useDuplicates(book);
-  const restorable = useMemo(() => recentlyDeleted(book, now()), [book, now]);
+  // Counting scans every record, so it runs only while Me is focused, and after its first paint.
+  const latestBook = useBook();
+  const [focusedBook, setFocusedBook] = useState(latestBook);
+  if (useIsFocused() && focusedBook !== latestBook) setFocusedBook(latestBook);
+  const book = useDeferredValue<Book | null>(focusedBook, null);
+  const subtitles = useMemo(
+    () =>
+      book && {
+        duplicates: duplicates.count(findDuplicatePairs(book, links.hasEnded).length),
+        deleted: deleted.count(recentlyDeleted(book, now()).length),
+      },
+    [book, deleted, duplicates, links, now],
+  );
 
   return (
     <Card rows>
       <ListRow
         icon="git-merge-outline"
         title={duplicates.title}
-        subtitle={duplicates.count(pairs.length)}
+        subtitle={subtitles?.duplicates}
         chevron
         onPress={() => navigation.navigate('PossibleDuplicates')}
       />
       <ListRow
         icon="trash-outline"
         title={deleted.title}
-        subtitle={deleted.count(restorable.length)}
+        subtitle={subtitles?.deleted}
         chevron
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />

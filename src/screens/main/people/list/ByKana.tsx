@@ -7,7 +7,7 @@ import { INDEX_ROWS, type IndexRow } from '../../../../../domain/kana';
 import RecordList from '../../../../components/RecordList';
 import { IndexRail, SectionBand } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useBook } from '../../../../hooks/useBook';
+import { usePeople } from '../../../../hooks/usePeople';
 import { sizes } from '../../../../theme';
 import PersonRow from '../PersonRow';
 import Notices from './Notices';
@@ -25,7 +25,7 @@ function typeOf(entry: Entry): string {
 
 export default memo(function ByKana(): ReactElement {
   const { index: words } = useStrings().people;
-  const people = useBook().people();
+  const people = usePeople();
   const sections = useMemo(() => kanaSections(people), [people]);
   const entries = useMemo((): Entry[] => [...sections.entries, 'room'], [sections]);
   const list = useRef<FlashListRef<Entry>>(null);

@@ -10,7 +10,7 @@ import {
   useLargeText,
 } from '../../../../components/ui';
 import { useStrings } from '../../../../context/LanguageContext';
-import { useBook } from '../../../../hooks/useBook';
+import { usePeople } from '../../../../hooks/usePeople';
 import { useRefresh } from '../../../../hooks/useRefresh';
 import type { ScreenProps } from '../../../../navigation/types';
 import ByKana from './ByKana';
@@ -22,7 +22,7 @@ const VIEWS = ['kana', 'shop'] as const;
 
 export default function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElement {
   const { actions, people, tabs } = useStrings();
-  const count = useBook().people().length;
+  const count = usePeople().length;
   const largeText = useLargeText();
   const refresh = useRefresh();
   const [view, setView] = useState<(typeof VIEWS)[number]>('kana');

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { personClues, staffClues, type StaffAtShop } from '../../../../../domain/book/clues';
 import type { Person } from '../../../../../domain/book/filing';
+import { termsOf } from '../../../../../domain/search';
 import RecordList from '../../../../components/RecordList';
 import { EmptyState, ListRow, LoadingState, SectionBand } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { useResultsList } from '../../../../hooks/useResultsList';
 import { dotted } from '../../../../i18n/dotted';
 import type { StackNavigation } from '../../../../navigation/types';
 import PersonRow from '../PersonRow';
@@ -38,14 +39,14 @@ export default memo(function SearchResults({ query }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const book = useBook();
   const complete = useStore(useAccount().notebook, (state) => state.complete);
-  const list = useRef<FlashListRef<Entry>>(null);
+  const listRef = useResultsList<Entry>(query);
+  const terms = useMemo(() => termsOf(query), [query]);
   const entries = useMemo(
     () => headed('friends', book.findPeople(query)).concat(headed('staff', book.findStaff(query))),
     [book, query],
   );
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
-  function drawEntry(entry: Entry): ReactElement {
+  function renderEntry(entry: Entry): ReactElement {
     if ('group' in entry)
       return (
         <SectionBand title={people.search[entry.group]} note={people.headcount(entry.count)} />
@@ -53,7 +54,7 @@ export default memo(function SearchResults({ query }: Props): ReactElement {
     if ('friend' in entry) {
       return (
         <PersonRow person={entry}>
-          <Reasons query={query} clues={personClues(entry, book.visitsOf(entry.id))} />
+          <Reasons terms={terms} clues={personClues(entry, book.visitsOf(entry.id))} />
         </PersonRow>
       );
     }
@@ -66,17 +67,17 @@ export default memo(function SearchResults({ query }: Props): ReactElement {
         subtitle={dotted(entry.shop.name, entry.staff.role)}
         onPress={() => navigation.navigate('ShopDetail', { id: entry.shop.id })}
       >
-        <Reasons query={query} clues={staffClues(entry)} />
+        <Reasons terms={terms} clues={staffClues(entry)} />
       </ListRow>
     );
   }
 
   return (
     <RecordList
-      ref={list}
+      ref={listRef}
       data={entries}
       getItemType={typeOf}
-      renderItem={({ item }) => drawEntry(item)}
+      renderItem={({ item }) => renderEntry(item)}
       ListEmptyComponent={
         complete ? (
           <EmptyState icon="search-outline" tint="neutral" {...people.search.none} />
