@@ -9,10 +9,10 @@ export const VENUE_CATEGORIES = ['bar', 'izakaya', 'restaurant', 'cafe'] as cons
 export type VenueCategory = (typeof VENUE_CATEGORIES)[number];
 
 /** The fewest characters, once folded, that a name is looked up by. */
-export const MIN_VENUE_QUERY = 2;
+const MIN_VENUE_QUERY = 2;
 
 /** In metres. */
-export const MAX_VENUE_RADIUS = 5000;
+const MAX_VENUE_RADIUS = 5000;
 
 /** A venue obeys a shop's rules, so a picked one always saves. */
 export const venueSchema = sharedShopSchema.extend({

@@ -9,7 +9,7 @@ import { hashOf, newSecret } from '../secrets';
 import { lockUser } from './users';
 
 /** A session ends only after this long without a request. */
-export const SESSION_IDLE_MS = 180 * millisecondsInDay;
+const SESSION_IDLE_MS = 180 * millisecondsInDay;
 
 /** The last step of every way of signing in. Creates the profile if it is missing. */
 export function openSession(

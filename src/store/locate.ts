@@ -1,7 +1,7 @@
 import type { Position } from '../../domain/geo';
 import type { Services } from '../services';
 
-export const SLOW_FIX_MS = 5_000;
+const SLOW_FIX_MS = 5_000;
 export const MISSING_FIX_MS = 20_000;
 
 export interface Fix {

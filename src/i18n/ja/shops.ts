@@ -88,7 +88,7 @@ export const shops: Strings['shops'] = {
     take: '現在地を登録する',
     here: '現在地を登録します',
     set: '位置情報あり',
-    why: '圏外でも「いまここ」に表示されます',
+    why: '圏外でも「いまここ」に出ます',
     remove: '位置情報を削除',
   },
   remove: {
