@@ -17,7 +17,7 @@ import type { Online } from './online';
 import type { Watchable } from './storage/document';
 import type { Shelf } from './storage/shelf';
 
-const TRIES = 3;
+const MAX_ATTEMPTS = 3;
 
 /** The user's own profile. It is edited offline like any record. */
 export interface Profile extends Watchable<MyProfile> {
@@ -43,19 +43,23 @@ export async function openProfile({ shelf, online, onEdited }: Needs): Promise<P
 
   const receive: Profile['receive'] = (server) => update((mine) => rebase(mine, server));
 
-  async function sync(triesLeft: number): Promise<void> {
+  async function syncProfile(attemptsLeft: number): Promise<void> {
+    const stateAtRequest = state.getState();
     const server = await online((api) => api.profile.get());
+    const isEditedSinceRequest = state.getState() !== stateAtRequest;
     await receive(server);
     const sent = await update((mine) =>
       updateFor(mine, server) ? { maybeSent: mine.unsentSwitches } : {},
     );
     const change = updateFor(sent, server);
+    // `server` may predate that edit, so it can't confirm it. The edit schedules another sync.
+    if (!change && isEditedSinceRequest) return;
     try {
-      const taken = change ? await online((api) => api.profile.put(change)) : server;
-      await update((mine) => acknowledge(mine, sent, taken));
+      const confirmed = change ? await online((api) => api.profile.put(change)) : server;
+      await update((mine) => acknowledge(mine, sent, confirmed));
     } catch (error) {
-      if (failureKind(error) !== 'conflict' || triesLeft === 1) throw error;
-      await sync(triesLeft - 1);
+      if (failureKind(error) !== 'conflict' || attemptsLeft === 1) throw error;
+      await syncProfile(attemptsLeft - 1);
     }
   }
 
@@ -70,6 +74,6 @@ export async function openProfile({ shelf, online, onEdited }: Needs): Promise<P
       calls.runExclusive(async () => {
         await receive(await online((api) => api.profile.changeShareId()));
       }),
-    sync: () => calls.runExclusive(() => sync(TRIES)),
+    sync: () => calls.runExclusive(() => syncProfile(MAX_ATTEMPTS)),
   };
 }

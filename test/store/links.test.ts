@@ -3,7 +3,7 @@ import type { Trait, Traits } from '../../domain/fields';
 import { notedTraits } from '../../domain/published';
 import { tablesHolding } from '../support/database';
 import { GOOD_SIGNAL, signedInPhone, type Phone } from '../support/phone';
-import { editProfile, mergeFriends, nicknames, server, syncAll, twoPhones } from './setting';
+import { editProfile, holdReply, mergeFriends, nicknames, server, syncAll, twoPhones } from './setting';
 
 async function publish(phone: Phone, values: Partial<Traits>) {
   await editProfile(phone, values);
@@ -111,6 +111,21 @@ test('a "show" that reaches the server after it was switched off again publishes
 
   expect((await deliverLate()).status).toBe(409);
   expect(await tablesHolding(server.db, '競輪')).toEqual([]);
+});
+
+test('a "hide" made while an outdated profile is on its way still reaches the server', async () => {
+  const [a1, a2] = await twoPhones();
+  await a1.account.profile.setVisible('hobbies', true);
+  const heldReply = holdReply(a1, '/profile');
+  const pendingSync = a1.sync();
+  const releaseReply = await heldReply;
+  await publish(a2, { hobbies: ['麻雀'] });
+  await a1.account.profile.setVisible('hobbies', false);
+  releaseReply();
+  await pendingSync;
+
+  await a1.sync();
+  expect(await tablesHolding(server.db, '麻雀')).toEqual([]);
 });
 
 test('showing a field on a phone that lacks it neither blanks nor publishes another phone’s private value', async () => {
