@@ -3,7 +3,15 @@ import type { Trait, Traits } from '../../domain/fields';
 import { notedTraits } from '../../domain/published';
 import { tablesHolding } from '../support/database';
 import { GOOD_SIGNAL, signedInPhone, type Phone } from '../support/phone';
-import { editProfile, holdReply, mergeFriends, nicknames, server, syncAll, twoPhones } from './setting';
+import {
+  editProfile,
+  holdReply,
+  mergeFriends,
+  nicknames,
+  server,
+  syncAll,
+  twoPhones,
+} from './setting';
 
 async function publish(phone: Phone, values: Partial<Traits>) {
   await editProfile(phone, values);
