@@ -1,3 +1,5 @@
+import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -82,6 +84,25 @@ test('a menu over a sheet leads to a confirmation without a second modal', async
     await tap(answer);
   }
   expect(heard.mock.calls).toEqual([[undefined], ['yes']]);
+});
+
+test('a sheet closes when another screen covers its own', async () => {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+  const onClose = jest.fn();
+  await show(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Form">
+          {() => <Sheet title="Birthday" onClose={onClose} />}
+        </Stack.Screen>
+        <Stack.Screen name="Detail">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  await act(async () => navigation.navigate('Detail'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test('a field shows a value that it is given from outside', async () => {

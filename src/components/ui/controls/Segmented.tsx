@@ -8,10 +8,18 @@ interface Props<T> {
   label: string;
   options: readonly { value: T; title: string }[];
   value: T;
+  /** Sizes each segment to its title, instead of filling the width. */
+  compact?: boolean;
   onChange(value: T): unknown;
 }
 
-export default function Segmented<T>({ label, options, value, onChange }: Props<T>): ReactElement {
+export default function Segmented<T>({
+  label,
+  options,
+  value,
+  compact,
+  onChange,
+}: Props<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -24,6 +32,7 @@ export default function Segmented<T>({ label, options, value, onChange }: Props<
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !compact && styles.grow,
               options.length > 2 && styles.tight,
               selected && styles.selected,
             ]}
@@ -42,12 +51,12 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.xs },
   segment: {
     justifyContent: 'center',
-    flexGrow: 1,
     paddingHorizontal: space.md,
     borderWidth: sizes.border,
     borderColor: colors.border,
     borderRadius: corners.small,
   },
+  grow: { flexGrow: 1 },
   tight: { paddingHorizontal: space.sm },
   selected: { backgroundColor: tones.accent, borderColor: tones.accent },
 });

@@ -31,6 +31,8 @@ export default function CodeField({
       <Cells
         aria-label={field.label}
         autoFocus
+        // With the caret hidden, a long press on the empty field offers no Paste.
+        caretHidden={value !== ''}
         cellCount={CODE_LENGTH}
         // The library's own limit would cut a pasted "123 456" short.
         maxLength={undefined}

@@ -7,8 +7,11 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { inputText, sizes, space, tones } from '../../../theme';
+
+/** Android ignores `ascii-capable`, and a Japanese keyboard would then open in kana mode. */
+const ASCII_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export interface TextHandle {
   focus(): void;
@@ -36,6 +39,7 @@ export default function TextEntry({
   onFocusChange,
   style,
   autoFocus,
+  keyboardType,
   ref,
   ...rest
 }: TextEntryProps): ReactElement {
@@ -79,6 +83,7 @@ export default function TextEntry({
       }}
       onFocus={() => onFocusChange?.(true)}
       onBlur={() => onFocusChange?.(false)}
+      keyboardType={keyboardType === 'ascii-capable' ? ASCII_KEYBOARD_TYPE : keyboardType}
       keyboardAppearance="dark"
       placeholderTextColor={tones.faint}
       selectionColor={tones.accent}

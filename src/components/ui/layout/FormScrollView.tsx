@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
-import { Platform, type ScrollViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
 
 const FOOTER_HEIGHT = 96;
+/** The library measures as if the form began at the top of the screen. */
 const HEADER_HEIGHT = 136;
 
-/** On iOS the library measures as if the form began at the top of the screen. */
-const CLEARANCE = Platform.OS === 'ios' ? FOOTER_HEIGHT + HEADER_HEIGHT : FOOTER_HEIGHT;
-
-/** `Screen` already ends above the keyboard, so the library need add no room for it. */
+/** `Screen` already ends above the keyboard, so the library must add no inset for it. */
 const NO_INSET = { bottom: 0 };
 
-/** Brings the focused field clear of the keyboard and the footer that rides on it. */
+/**
+ * Scrolls the focused field above the keyboard and the footer. `enableOnAndroid` stays off: Android's
+ * ScrollView does this itself when `Screen` shrinks it, and the library would pad a second time.
+ */
 export default function FormScrollView(props: ScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      enableOnAndroid
       enableResetScrollToCoords={false}
-      extraHeight={CLEARANCE}
+      extraHeight={FOOTER_HEIGHT + HEADER_HEIGHT}
       contentInset={NO_INSET}
       {...props}
     />

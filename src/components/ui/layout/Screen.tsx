@@ -1,9 +1,10 @@
 import { Fragment, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../../theme';
 import AboveTabBar from './AboveTabBar';
 import FormScrollView from './FormScrollView';
+import KeyboardInsetView from './KeyboardInsetView';
 import PullToRefresh from './PullToRefresh';
 import { TabBarShown } from './TabBarShown';
 import Wash from './Wash';
@@ -50,7 +51,7 @@ export default function Screen({
     >
       {variant === 'cover' && <Wash />}
       {!headerScrolls && header}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardInsetView>
         {variant === 'list' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
@@ -76,7 +77,7 @@ export default function Screen({
             <View style={styles.footer}>{footer}</View>
           </Pinned>
         ) : null}
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
       {underStatusBar && <View style={[styles.statusBar, { height: insets.top }]} />}
     </View>
   );

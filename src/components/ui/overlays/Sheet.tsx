@@ -1,4 +1,5 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useId, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { useKit } from '../KitContext';
 import Layer from './Layer';
@@ -20,6 +21,11 @@ export default function Sheet({ visible = true, ...panel }: Props): ReactElement
     return () =>
       overlays.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet !== id) }));
   }, [overlays, id, visible]);
+
+  // A tapped reminder can cover the screen. Android then dismisses the modal without reporting it.
+  const navigation = useContext(NavigationContext);
+  const onBlur = useEffectEvent(() => visible && panel.onClose());
+  useEffect(() => navigation?.addListener('blur', () => onBlur()), [navigation]);
 
   function goBack(): void {
     const { prompt } = overlays.getState();

@@ -63,6 +63,7 @@ export default function PeopleScreen({ navigation }: ScreenProps<'People'>): Rea
       {!query && count > 0 && (
         <Toolbar>
           <Segmented
+            compact
             label={people.views.label}
             options={VIEWS.map((value) => ({ value, title: people.views[value] }))}
             value={view}
