@@ -53,7 +53,7 @@ function choose<Input>(
   }));
   return {
     values: choices.reduce((values, { options }) => ({ ...values, ...options[0]?.values }), base),
-    conflicts: choices.filter(({ options }) => options[1]?.side === 'source'),
+    conflicts: choices.filter(({ options }) => options[1]?.side === 'source' || options.length > 2),
   };
 }
 
@@ -104,10 +104,13 @@ export function linksDiffer(a: Friend, b: Friend, hasEnded: HasEnded): boolean {
 }
 
 /** Leaves unchanged fields unstamped, so that another phone's edit to one of them survives. */
-function differences<K extends MergeKind>(record: Patch<K>, wanted: Patch<K>): Patch<K> {
+function pickChangedFields<K extends MergeKind>(
+  record: Patch<K>,
+  mergedValues: Patch<K>,
+): Patch<K> {
   const current: Record<string, unknown> = record;
   return Object.fromEntries(
-    Object.entries(wanted).filter(([field, value]) => !sameValue(current[field], value)),
+    Object.entries(mergedValues).filter(([field, value]) => !sameValue(current[field], value)),
   ) as Patch<K>;
 }
 
@@ -144,9 +147,12 @@ export function friendMergeEdits(
   const chosen = TRAITS.filter(
     (trait) => isBlank(published?.[trait]) || !sameValue(published?.[trait], values[trait]),
   );
-  const wanted = {
+  const mergedValues = {
     ...filledTraits(source),
     ...filledTraits(target),
+    // A typed value that differs from the profile's is kept in preference to one that repeats it.
+    ...notedTraits({ ...source, published }),
+    ...notedTraits({ ...target, published }),
     linkedProfileId,
     lastSyncedAt,
     published,
@@ -157,14 +163,14 @@ export function friendMergeEdits(
     memo: values.memo,
   };
   return [
-    { kind: 'friends', id: target.id, patch: differences<'friends'>(target, wanted) },
+    { kind: 'friends', id: target.id, patch: pickChangedFields<'friends'>(target, mergedValues) },
     foldInto('friends', source, target.id, now),
   ];
 }
 
 export function shopMergeEdits(target: Shop, source: Shop, values: ShopInput, now: number): Edit[] {
   return [
-    { kind: 'shops', id: target.id, patch: differences<'shops'>(target, values) },
+    { kind: 'shops', id: target.id, patch: pickChangedFields<'shops'>(target, values) },
     foldInto('shops', source, target.id, now),
   ];
 }

@@ -1,5 +1,6 @@
+import { withAdditions } from './additions';
 import { unionChips } from './chips';
-import { CHIP_TRAITS, LIMITS, TRAITS, type FriendInput, type Traits } from './fields';
+import { CHIP_TRAITS, TRAITS, type FriendInput, type Traits } from './fields';
 import type { Patch } from './reconcile';
 import type { Friend } from './records';
 import { isBlank, sameValue } from './text';
@@ -31,13 +32,14 @@ export function notedTraits(friend: Friend): Partial<Traits> {
   );
 }
 
-/** What Friend edit opens with. Noted chips are in their lists, or adding one would replace them. */
-export function editableValues(friend: Friend): FriendInput {
+/**
+ * The initial values of Friend edit. They include the noted chips and appearance, even past a
+ * field's limit, because saving a field replaces what was noted in it.
+ */
+export function getEditableValues(friend: Friend): FriendInput {
   const values = shownValues(friend);
-  for (const trait of CHIP_TRAITS) {
-    const both = unionChips(values[trait], friend[trait]);
-    if (both.length <= LIMITS.chips) values[trait] = both;
-  }
+  for (const trait of CHIP_TRAITS) values[trait] = unionChips(values[trait], friend[trait]);
+  values.appearance = String(withAdditions('appearance', values.appearance, friend.appearance));
   return values;
 }
 

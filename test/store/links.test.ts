@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { Trait, Traits } from '../../domain/fields';
-import { notedTraits } from '../../domain/published';
+import { getEditableValues, notedTraits } from '../../domain/published';
 import { tablesHolding } from '../support/database';
 import { GOOD_SIGNAL, signedInPhone, type Phone } from '../support/phone';
 import {
@@ -182,6 +182,30 @@ test('merging a linked friend keeps the exchange, and restoring them takes it ba
   await b.account.records.restore('friends', linked);
   await b.sync();
   expect([linked, typed].map((id) => b.book.person(id)!.nickname)).toEqual(['ハル', '春さん']);
+});
+
+test('merging a linked friend into a namesake keeps what I had noted', async () => {
+  const a = await userWith({ nickname: 'がく' });
+  const b = await signedInPhone(server);
+  const sourceId = await add(b, a, await b.addFriend({ nickname: '山のメガネさん' }));
+  const targetId = await b.addFriend({ nickname: 'がく' });
+  await mergeFriends(b, sourceId, targetId);
+  expect(notedTraits(b.book.person(targetId)!.friend)).toEqual({ nickname: '山のメガネさん' });
+});
+
+test('the form opens with my noted appearance beside the published one', async () => {
+  const a = await userWith({ nickname: 'はる', appearance: '背が高い' });
+  const b = await signedInPhone(server);
+  const id = await add(b, a, await b.addFriend({ appearance: '赤いメガネ' }));
+  expect(getEditableValues(b.book.person(id)!.friend).appearance).toBe('背が高い / 赤いメガネ');
+});
+
+test('the form opens with my noted drinks even if they pass the limit with the published ones', async () => {
+  const createDrinks = (prefix: string) => Array.from({ length: 11 }, (_, index) => prefix + index);
+  const a = await userWith({ nickname: 'はる', drinks: createDrinks('焼酎') });
+  const b = await signedInPhone(server);
+  const id = await add(b, a, await b.addFriend({ drinks: createDrinks('ワイン') }));
+  expect(getEditableValues(b.book.person(id)!.friend).drinks).toHaveLength(22);
 });
 
 test('when the other side unlinks, the friend stays as they stand', async () => {

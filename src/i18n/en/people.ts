@@ -71,6 +71,7 @@ export const people = {
     follows: 'Follows their profile.',
     followsNotice:
       'Marked fields follow their profile. What you type there replaces what you had noted, and shows until they next update it.',
+    notedNotice: 'Where a field says “You noted”, what you type replaces that note.',
     alreadyKnown: 'Met before?',
     moreNamesakes: (count: number): string => `and ${count} more`,
   },

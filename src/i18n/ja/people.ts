@@ -68,6 +68,7 @@ export const people: Strings['people'] = {
     follows: '相手のプロフィールと連携中',
     followsNotice:
       '「連携中」の項目には相手のプロフィールが反映されます。書き換えると自分の記録が置き換わり、相手が次に更新するまで表示されます。',
+    notedNotice: '「自分の記録」がある項目を書き換えると、その記録は置き換わります。',
     alreadyKnown: 'もしかして、この人？',
     moreNamesakes: (count) => `ほか${headcount(count)}`,
   },

@@ -7,7 +7,7 @@ import {
   friendInputSchema,
   optional,
 } from '../../../../../domain/fields';
-import { editableValues } from '../../../../../domain/published';
+import { getEditableValues } from '../../../../../domain/published';
 import HiddenMemoField from '../../../../components/HiddenMemoField';
 import MeetingCard from '../../../../components/MeetingCard';
 import TraitFields from '../../../../components/TraitFields';
@@ -37,13 +37,13 @@ export default function FriendEditScreen({
   const homeId = params.id && (book.person(params.id)?.id ?? params.id);
   const friend = homeId ? book.tables.records.friends.get(homeId) : undefined;
   const shopId = params.shopId ?? shop?.id;
-  const { hints, follows } = useProfileHints(friend);
+  const { hints, notice } = useProfileHints(friend);
 
   const { form, id, submit } = useRecordForm({
     id: homeId,
     schema: formSchema,
     initial: friend
-      ? editableValues(friend)
+      ? getEditableValues(friend)
       : { ...NO_TRAITS, memo: '', meeting: shopId ? { shopId, date: night } : undefined },
     save: ({ values: { meeting, ...values }, before: { meeting: offered, ...before }, ...rest }) =>
       records.saveFriend({ ...rest, values, before }, meeting),
@@ -72,7 +72,7 @@ export default function FriendEditScreen({
           render={({ field }) => <MeetingCard value={field.value} onChange={field.onChange} />}
         />
       )}
-      {follows && <Banner tint="neutral" icon="sync-outline" message={people.edit.followsNotice} />}
+      {notice ? <Banner tint="neutral" icon="sync-outline" message={notice} /> : null}
       <TraitFields
         form={form}
         hints={hints}

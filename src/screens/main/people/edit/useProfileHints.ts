@@ -7,7 +7,8 @@ import { wordNoted } from '../wordNoted';
 
 interface ProfileHints {
   hints: Partial<Record<Trait, string>>;
-  follows: boolean;
+  /** Warns that editing replaces a noted value. Also needed after the exchange has ended. */
+  notice?: string;
 }
 
 /** Marks the fields that follow a linked friend's profile, and what the user had noted in them. */
@@ -20,5 +21,8 @@ export function useProfileHints(friend: Friend | undefined): ProfileHints {
     trait,
     `${strings.people.edit.follows}\n${noted[trait] ?? ''}`.trim(),
   ]);
-  return { hints: { ...noted, ...Object.fromEntries(marks) }, follows: following.length > 0 };
+  const hints = { ...noted, ...Object.fromEntries(marks) };
+  if (following.length > 0) return { hints, notice: strings.people.edit.followsNotice };
+  if (Object.keys(noted).length > 0) return { hints, notice: strings.people.edit.notedNotice };
+  return { hints };
 }
