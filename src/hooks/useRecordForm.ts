@@ -11,17 +11,22 @@ import {
 import { z } from 'zod';
 import { withAdditions } from '../../domain/additions';
 import { memoSchema } from '../../domain/fields';
-import { canonical, sameValue } from '../../domain/text';
+import { sameValue } from '../../domain/text';
 import { useToast } from '../components/ui';
 import { useAccount, useServices } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
-import { formDraftSchema } from '../store/formDraft';
+import type { Draft, Drafts } from '../store/drafts';
 import type { Submission } from '../store/records';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
 /** `hiddenMemo` is undefined until the user edits it. */
 const hiddenSchema = z.object({ hiddenMemo: memoSchema.optional() });
 export type Hidden = z.infer<typeof hiddenSchema>;
+
+/** Added to a form route's own params, it resumes that draft. */
+export interface ResumeParams {
+  draftId?: string;
+}
 
 interface Options<Typed, Parsed> {
   schema: z.ZodType<Parsed, Typed>;
@@ -54,9 +59,23 @@ async function ignoreFailure(write: Promise<void>): Promise<void> {
 }
 
 /**
- * The form of a screen that edits one record. Every change is stored as a draft, keyed by the
- * route's name and params, until it is saved or discarded. The same route reopens that draft.
+ * The draft with `id` or, for a new record, one that was started on the same route with the same
+ * initial values. A draft from another night or shop must not become tonight's new friend.
  */
+function findDraft(
+  drafts: Drafts,
+  id: string | undefined,
+  route: Draft['route'],
+  initial: FieldValues,
+): Draft | undefined {
+  const candidates = drafts.listResumable();
+  if (id) return candidates.find((draft) => draft.id === id);
+  return candidates.find(
+    (draft) => sameValue(draft.route, route) && sameValue(draft.before, initial),
+  );
+}
+
+/** The form of a screen that edits one record. It is stored as a draft until saved or discarded. */
 export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   schema,
   initial,
@@ -73,24 +92,25 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   const submitCount = useRef(0);
 
   const [mounted] = useState(() => {
-    const draftKey = canonical({ name, params: params ?? {} });
-    const draft = drafts.read(draftKey, formDraftSchema);
+    const { draftId, ...routeParams }: ResumeParams = params ?? {};
+    const route = { name, params: routeParams };
+    const draft = findDraft(drafts, draftId ?? recordId, route, initial);
     // A stored record may be newer than its draft. A new record keeps the draft's night and shop.
-    const before = recordId ? initial : { ...initial, ...draft?.before };
+    const before = recordId ? initial : ((draft?.before ?? initial) as Parsed);
     const draftEntries = draft ? listChangedEntries(draft.before, draft.values) : [];
-    const id = recordId ?? draft?.id ?? random.uuid();
+    const id = draft?.id ?? recordId ?? random.uuid();
     return {
-      id,
-      draftKey,
+      draftId: id,
+      isResumed: draft !== undefined,
       before,
-      route: { name, params },
-      baseValues: { ...before, hiddenMemo: hiddenMemos.read(id), ...draft?.baseValues },
+      route,
+      baseValues: { ...before, hiddenMemo: hiddenMemos.read(recordId ?? id), ...draft?.baseValues },
       defaultValues: { ...before, ...Object.fromEntries(draftEntries) },
       resolver: zodResolver(schema.and(hiddenSchema)),
     };
   });
-  const { route, draftKey, before, defaultValues, resolver } = mounted;
-  const id = recordId ?? mounted.id;
+  const { route, draftId, before, defaultValues, resolver } = mounted;
+  const id = recordId ?? draftId;
   /** For each field, the stored value that the form's value derives from: the merge base. */
   const baseValues = useRef<FieldValues>(mounted.baseValues);
   const form = useForm<Typed & Hidden, unknown, Parsed & Hidden>({
@@ -100,7 +120,7 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   const [isDirty, setIsDirty] = useState(
     () => listChangedEntries(before, defaultValues).length > 0,
   );
-  const discardDraft = (): Promise<void> => ignoreFailure(drafts.discard(draftKey));
+  const discardDraft = (): Promise<void> => ignoreFailure(drafts.discard(draftId));
   const { leave, hasLeft } = useLeaveGuard(isDirty, discardDraft);
 
   /** Appends to each edited field the lines or chips that a sync or merge has stored since. */
@@ -114,6 +134,7 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   }
 
   const onMount = useEffectEvent(() => {
+    if (!mounted.isResumed) return;
     if (!isDirty) return void discardDraft();
     mergeConcurrentEdits();
     toast(forms.restored);
@@ -125,15 +146,16 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
     if (changedEntries.length === 0) return void discardDraft();
     const baseEntries = changedEntries.map(([field]) => [field, baseValues.current[field]]);
     void ignoreFailure(
-      drafts.keep(draftKey, {
+      drafts.save({
+        id: draftId,
         route,
-        id,
         before,
         values: { ...values },
         baseValues: Object.fromEntries(baseEntries),
       }),
     );
   });
+  useEffect(() => drafts.lock(draftId), [drafts, draftId]);
   useEffect(() => {
     onMount();
     return form.subscribe({

@@ -39,7 +39,7 @@ export async function describeCopy({
     shops: book.shops().length,
     unsentChanges: unsent + Number(hasUnsent(mine)),
     hiddenMemos: countWritten(hiddenMemos.getState().memos),
-    unfinished: drafts.forms().length + keptCodes.getState().codes.length,
+    unfinished: drafts.list().length + keptCodes.getState().codes.length,
     privateFields: privateFields(mine),
   };
 }

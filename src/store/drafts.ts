@@ -1,32 +1,54 @@
 import { z } from 'zod';
 import type { Shelf } from './storage/shelf';
 
-/** Far more than any form may save, and far less than storage can read back. */
-const LONGEST_DRAFT = 200_000;
+/** In JSON characters: far more than any form may save, and far less than storage can read back. */
+const MAX_DRAFT_LENGTH = 200_000;
 
-/** Half-written forms, kept on the phone in case the app is killed. */
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+const draftSchema = z.object({
+  /** The id of the record that the form creates or edits. */
+  id: z.string(),
+  route: z.object({ name: z.string(), params: fieldsSchema }),
+  /** The values that the form opened with. */
+  before: fieldsSchema,
+  values: fieldsSchema,
+  /** For each changed field, the stored value that the edit derives from. */
+  baseValues: fieldsSchema,
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+/** Unsaved record forms, stored on the phone in case the app is killed. */
 export interface Drafts {
-  /** The draft of a form, if there is one of that shape. */
-  read<T>(form: string, schema: z.ZodType<T>): T | undefined;
-  keep(form: string, contents: unknown): Promise<void>;
-  discard(form: string): Promise<void>;
-  forms(): string[];
+  list(): Draft[];
+  /** The drafts that no mounted form has locked. */
+  listResumable(): Draft[];
+  save(draft: Draft): Promise<void>;
+  discard(id: string): Promise<void>;
+  /** Keeps a second form from resuming the draft, until the returned function is called. */
+  lock(id: string): () => void;
 }
 
 export async function openDrafts(shelf: Shelf): Promise<Drafts> {
   const stored = await shelf.collection({
     name: 'drafts',
-    schema: z.object({ form: z.string(), contents: z.unknown() }),
+    schema: draftSchema,
     bucketSize: 1,
-    idOf: ({ form }) => form,
+    idOf: ({ id }) => id,
   });
+  const lockedIds = new Set<string>();
+  const list = (): Draft[] => [...stored.items.values()];
 
   return {
-    read: (form, schema) => schema.safeParse(stored.items.get(form)?.contents).data,
-    async keep(form, contents) {
-      if (JSON.stringify(contents).length <= LONGEST_DRAFT) await stored.put([{ form, contents }]);
+    list,
+    listResumable: () => list().filter(({ id }) => !lockedIds.has(id)),
+    async save(draft) {
+      if (JSON.stringify(draft).length <= MAX_DRAFT_LENGTH) await stored.put([draft]);
     },
-    discard: (form) => stored.remove([form]),
-    forms: () => [...stored.items.keys()],
+    discard: (id) => stored.remove([id]),
+    lock(id) {
+      lockedIds.add(id);
+      return () => void lockedIds.delete(id);
+    },
   };
 }

@@ -2,6 +2,7 @@ import { edit } from '../../domain/reconcile';
 import { aFriend, aShop } from '../support/wireRecords';
 import { expect, test, type Phone } from './support';
 import { button, field, heading, row, shown } from './support/people';
+import { openShop } from './support/shops';
 
 const stored = async (phone: Phone) => JSON.stringify(await phone.storage());
 
@@ -60,6 +61,41 @@ test('after a kill, People leads back to the half-written form, its hidden memo 
   await button(page, 'Back').tap();
   await expect(shown(page, '1 familiar face')).toBeVisible();
   await expect(button(page, 'Continue')).toBeHidden();
+});
+
+test('after a kill, + opens the half-written form', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await button(phone.page, 'Add friend').tap();
+  await field(phone.page, 'Nickname').fill('みさき');
+  await killOnceStored(phone, 'みさき');
+
+  await button(phone.page, 'Add friend').tap();
+  await expect(field(phone.page, 'Nickname')).toHaveValue('みさき');
+});
+
+test('last night’s draft doesn’t give tonight’s new friend its shop and night', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    records: { shops: [aShop({ name: '酒場ABC' }), aShop({ name: 'バー月' })] },
+    time: '2027-01-07T22:00+09:00',
+  });
+  const { page } = phone;
+  async function checkInAndAddFriend(shopName: string) {
+    await openShop(phone, shopName);
+    await button(page, "I'm here").tap();
+    await page.getByRole('tab', { name: 'People' }).tap();
+    await expect(button(page, new RegExp(`^Tonight at ${shopName}`))).toBeVisible();
+    await button(page, 'Add friend').tap();
+  }
+  await checkInAndAddFriend('酒場ABC');
+  await field(page, 'Nickname').fill('みさき');
+  await page.clock.fastForward('24:00:00');
+  await killOnceStored(phone, 'みさき');
+
+  await checkInAndAddFriend('バー月');
+  await expect(page.getByRole('switch', { name: 'Met tonight at バー月' })).toBeChecked();
+  await expect(field(page, 'Nickname')).toHaveValue('');
 });
 
 test('an encounter finished the next day keeps the night on which it was begun', async ({

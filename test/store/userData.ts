@@ -1,6 +1,5 @@
 import { recentlyDeleted } from '../../domain/deletion';
 import { byKind } from '../../domain/records';
-import { formDraftSchema } from '../../src/store/formDraft';
 import type { Phone } from '../support/phone';
 
 /** Everything that the stores have loaded for the signed-in account, as JSON-compatible values. */
@@ -26,7 +25,7 @@ export function readUserData({ account, book, stores }: Phone) {
     linksSyncedAt: links.getState().syncedAt,
     tonight: account.tonight.getState(),
     keptCodes: account.keptCodes.getState().codes,
-    drafts: drafts.forms().map((key) => [key, drafts.read(key, formDraftSchema)]),
+    drafts: drafts.list(),
     settings: stores.settings.getState(),
     reminderChoices: stores.reminders.choices.getState(),
   };

@@ -6,28 +6,29 @@ import DamageBanner from '../../../../components/DamageBanner';
 import { Banner, Stack } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
-import type { Drafts } from '../../../../store/drafts';
-import { formDraftSchema, type FormDraft } from '../../../../store/formDraft';
+import type { ResumeParams } from '../../../../hooks/useRecordForm';
+import type { Draft } from '../../../../store/drafts';
 
-function unfinishedForms(drafts: Drafts): FormDraft[] {
-  return drafts.forms().flatMap((form) => drafts.read(form, formDraftSchema) ?? []);
-}
-
-function nameIn({ values }: FormDraft): string {
+function getDraftName({ values }: Draft): string {
   return [...String(values.nickname ?? values.name ?? '').trim()]
     .slice(0, LIMITS.nickname)
     .join('');
 }
 
-/** What a launch has to tell: damage to the phone's copy, and the way back to a half-written form. */
+/** Banners for unreadable storage and for drafts that can be resumed. */
 export default function Notices(): ReactElement | null {
   const { actions, forms } = useStrings();
   const { drafts, syncProgress } = useAccount();
   const navigation = useNavigation();
   const damaged = useStore(syncProgress, ({ untold }) => untold.length > 0);
-  const [unfinished, setUnfinished] = useState(() => unfinishedForms(drafts));
-  useFocusEffect(useCallback(() => setUnfinished(unfinishedForms(drafts)), [drafts]));
+  const [unfinished, setUnfinished] = useState(() => drafts.listResumable());
+  useFocusEffect(useCallback(() => setUnfinished(drafts.listResumable()), [drafts]));
   if (!damaged && unfinished.length === 0) return null;
+
+  function resumeDraft({ id, route }: Draft): void {
+    const params: ResumeParams = { ...route.params, draftId: id };
+    navigation.dispatch(CommonActions.navigate(route.name, params));
+  }
 
   return (
     <Stack padded gap="sm">
@@ -37,11 +38,10 @@ export default function Notices(): ReactElement | null {
           key={draft.id}
           tint="accent"
           icon="create-outline"
-          message={forms.unfinished(nameIn(draft))}
+          message={forms.unfinished(getDraftName(draft))}
           action={{
             title: actions.continue,
-            onPress: () =>
-              navigation.dispatch(CommonActions.navigate(draft.route.name, draft.route.params)),
+            onPress: () => resumeDraft(draft),
           }}
         />
       ))}
