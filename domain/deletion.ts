@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { isAlive, livingHome } from './alive';
 import type { Book } from './book/book';
 import type { Edit } from './edits';
-import { shownValues } from './published';
+import { createDetachPatch, shownValues } from './published';
 import { RESTORE_DAYS, isPurged } from './purge';
 import { MAX_ID_LIST, type Friend, type Kind, type MergeKind, type Shop } from './records';
 import { compareText } from './text';
@@ -85,14 +85,7 @@ export function restoreEdits(book: Book, kind: Kind, id: string): Edit[] {
 /** A friend merged by mistake leaves with the link that they brought. */
 function takeLinkBack(source: Friend | undefined, target: Friend | undefined): Edit[] {
   if (!source?.linkedProfileId || source.linkedProfileId !== target?.linkedProfileId) return [];
-  const nickname = target.nickname || shownValues(target).nickname;
-  const patch = {
-    nickname,
-    linkedProfileId: undefined,
-    lastSyncedAt: undefined,
-    published: undefined,
-  };
-  return [{ kind: 'friends', id: target.id, patch }];
+  return [{ kind: 'friends', id: target.id, patch: createDetachPatch(target) }];
 }
 
 /** The friends and shops that can still be restored, the latest first. */

@@ -28,8 +28,13 @@ export interface MergePlan<Input> {
 /** Whether an exchange is known to be over, so that its link no longer counts. */
 export type HasEnded = (profileId: string) => boolean;
 
+/** Skips a memo whose lines are already there, as they are after a merge and a restore. */
 export function joinMemos(memos: readonly string[]): string {
-  return [...new Set(memos)].filter(Boolean).join('\n');
+  let joined = '';
+  for (const memo of memos.filter(Boolean)) {
+    if (!`\n${joined}`.includes(`\n${memo}\n`)) joined += `${memo}\n`;
+  }
+  return joined.slice(0, -1);
 }
 
 function choose<Input>(

@@ -58,6 +58,21 @@ export function followProfile(
   };
 }
 
+/** Whether `friend` has both a profile and a typed nickname, and so may be two people merged. */
+export function canDetachProfile({ linkedProfileId, nickname }: Friend): boolean {
+  return linkedProfileId !== undefined && nickname !== '';
+}
+
+/** Removes the linked profile and its values from `friend`, leaving what the user typed. */
+export function createDetachPatch(friend: Friend): Patch<'friends'> {
+  return {
+    nickname: friend.nickname || shownValues(friend).nickname,
+    linkedProfileId: undefined,
+    lastSyncedAt: undefined,
+    published: undefined,
+  };
+}
+
 /** Editing a field drops its published value, until the profile next changes. */
 export function overridePublished(
   published: Friend['published'],

@@ -58,17 +58,20 @@ export function filledFrom(
   form: VenueFields,
   { saved, picked }: Origins = {},
 ): VenueFields {
-  function best<Field extends keyof VenueFields>(field: Field): VenueFields[Field] {
-    return isBlank(venue[field]) && form[field] !== picked?.[field] ? form[field] : venue[field];
+  // A saved shop or a resumed draft has no `picked`, but its `placeId` shows that it had one.
+  const isAnotherVenue = form.placeId !== undefined && form.placeId !== venue.placeId;
+  const previous = picked ?? (isAnotherVenue ? form : undefined);
+  function chooseValue<Field extends keyof VenueFields>(field: Field): VenueFields[Field] {
+    return isBlank(venue[field]) && form[field] !== previous?.[field] ? form[field] : venue[field];
   }
   const readingHolds = fold(form.name) === fold(venue.name) || form.reading === saved?.reading;
   return {
     name: venue.name,
-    reading: readingHolds ? best('reading') : venue.reading,
-    address: best('address'),
-    phone: best('phone'),
-    lat: best('lat'),
-    lng: best('lng'),
+    reading: readingHolds ? chooseValue('reading') : venue.reading,
+    address: chooseValue('address'),
+    phone: chooseValue('phone'),
+    lat: chooseValue('lat'),
+    lng: chooseValue('lng'),
     placeId: venue.placeId,
   };
 }

@@ -15,7 +15,7 @@ import { sameValue } from '../../domain/text';
 import { useToast } from '../components/ui';
 import { useAccount, useServices } from '../context/AppContext';
 import { useStrings } from '../context/LanguageContext';
-import type { Draft, Drafts } from '../store/drafts';
+import type { Draft } from '../store/drafts';
 import type { Submission } from '../store/records';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
@@ -58,21 +58,17 @@ async function ignoreFailure(write: Promise<void>): Promise<void> {
   await Promise.allSettled([write]);
 }
 
-/**
- * The draft with `id` or, for a new record, one that was started on the same route with the same
- * initial values. A draft from another night or shop must not become tonight's new friend.
- */
-function findDraft(
-  drafts: Drafts,
-  id: string | undefined,
-  route: Draft['route'],
-  initial: FieldValues,
-): Draft | undefined {
-  const candidates = drafts.listResumable();
-  if (id) return candidates.find((draft) => draft.id === id);
-  return candidates.find(
-    (draft) => sameValue(draft.route, route) && sameValue(draft.before, initial),
-  );
+interface DraftQuery extends ResumeParams {
+  recordId: string | undefined;
+  routeName: string;
+  initial: FieldValues;
+}
+
+function matchesQuery(draft: Draft, query: DraftQuery): boolean {
+  if (query.draftId) return draft.id === query.draftId;
+  if (query.recordId) return draft.recordId === query.recordId;
+  // Equal initial values, so that a draft from another night or shop isn't tonight's new friend.
+  return draft.route.name === query.routeName && sameValue(draft.before, query.initial);
 }
 
 /** The form of a screen that edits one record. It is stored as a draft until saved or discarded. */
@@ -93,24 +89,25 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
 
   const [mounted] = useState(() => {
     const { draftId, ...routeParams }: ResumeParams = params ?? {};
-    const route = { name, params: routeParams };
-    const draft = findDraft(drafts, draftId ?? recordId, route, initial);
+    const query = { draftId, recordId, routeName: name, initial };
+    const draft = drafts.listResumable().find((candidate) => matchesQuery(candidate, query));
     // A stored record may be newer than its draft. A new record keeps the draft's night and shop.
     const before = recordId ? initial : ((draft?.before ?? initial) as Parsed);
     const draftEntries = draft ? listChangedEntries(draft.before, draft.values) : [];
-    const id = draft?.id ?? recordId ?? random.uuid();
+    const id = recordId ?? draft?.recordId ?? random.uuid();
     return {
-      draftId: id,
+      id,
+      draftId: draft?.id ?? random.uuid(),
       isResumed: draft !== undefined,
       before,
-      route,
-      baseValues: { ...before, hiddenMemo: hiddenMemos.read(recordId ?? id), ...draft?.baseValues },
+      route: { name, params: routeParams },
+      baseValues: { ...before, hiddenMemo: hiddenMemos.read(id), ...draft?.baseValues },
       defaultValues: { ...before, ...Object.fromEntries(draftEntries) },
       resolver: zodResolver(schema.and(hiddenSchema)),
     };
   });
   const { route, draftId, before, defaultValues, resolver } = mounted;
-  const id = recordId ?? draftId;
+  const id = recordId ?? mounted.id;
   /** For each field, the stored value that the form's value derives from: the merge base. */
   const baseValues = useRef<FieldValues>(mounted.baseValues);
   const form = useForm<Typed & Hidden, unknown, Parsed & Hidden>({
@@ -148,6 +145,7 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
     void ignoreFailure(
       drafts.save({
         id: draftId,
+        recordId: id,
         route,
         before,
         values: { ...values },

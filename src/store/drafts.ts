@@ -7,8 +7,9 @@ const MAX_DRAFT_LENGTH = 200_000;
 const fieldsSchema = z.record(z.string(), z.unknown());
 
 const draftSchema = z.object({
-  /** The id of the record that the form creates or edits. */
   id: z.string(),
+  /** The record that the form creates or edits. Two forms may edit one record. */
+  recordId: z.string(),
   route: z.object({ name: z.string(), params: fieldsSchema }),
   /** The values that the form opened with. */
   before: fieldsSchema,

@@ -4,7 +4,7 @@ import { distinctionEdits } from '../../domain/duplicates';
 import { changedFields, meetingEdits, type Edit, type Meeting } from '../../domain/edits';
 import type { EncounterInput, FriendInput, ShopInput, StaffInput } from '../../domain/fields';
 import { friendMergeEdits, joinMemos, shopMergeEdits, type HasEnded } from '../../domain/merge';
-import { overridePublished } from '../../domain/published';
+import { createDetachPatch, overridePublished } from '../../domain/published';
 import type { Kind, MergeKind } from '../../domain/records';
 import type { Random } from '../device/random';
 import type { HiddenMemos } from './hiddenMemos';
@@ -40,6 +40,8 @@ export interface Records {
   restore(kind: Kind, id: string): Promise<void>;
   mergeFriends(choice: MergeChoice<FriendInput>): Promise<void>;
   mergeShops(choice: MergeChoice<ShopInput>): Promise<void>;
+  /** The friend stops following their profile. The exchange itself is unaffected. */
+  detachProfile(friendId: string): Promise<void>;
   /** "Not the same", or with `false` its Undo. */
   tellApart(kind: MergeKind, ids: [string, string], distinct: boolean): Promise<void>;
 }
@@ -133,6 +135,11 @@ export function createRecords({ notebook, hiddenMemos, random, hasEnded }: Needs
           : [];
       }),
     restore: (kind, id) => notebook.change((book) => restoreEdits(book, kind, id)),
+    detachProfile: (friendId) =>
+      notebook.change((book) => {
+        const friend = book.person(friendId)?.friend;
+        return friend ? [{ kind: 'friends', id: friend.id, patch: createDetachPatch(friend) }] : [];
+      }),
     tellApart: (kind, ids, distinct) =>
       notebook.change((book) => distinctionEdits(book, kind, ids, distinct)),
     mergeFriends: (choice) =>

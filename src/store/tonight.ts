@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { daySchema, idSchema } from '../../domain/fields';
+import { checkInSchema, findShopIdAt } from '../../domain/checkIns';
 import { endOfNight, nightOf } from '../../domain/night';
 import type { Cancel, Clock } from '../device/clock';
 import type { Watchable } from './storage/document';
 import type { Shelf } from './storage/shelf';
+
+const MAX_STORED_CHECK_INS = 30;
 
 export interface TonightState {
   night: string;
@@ -15,39 +17,48 @@ export interface TonightState {
 export interface Tonight extends Watchable<TonightState> {
   checkIn(shopId: string): Promise<void>;
   checkOut(): Promise<void>;
+  /** Where the user was checked in at `time`, on this night or a recent one. */
+  findShopIdAt(time: number): string | undefined;
   /** Reads the clock, now and again when the night ends. Timers don't run while the app sleeps. */
   watchClock(): void;
 }
-
-const checkInSchema = z.object({ shopId: idSchema, night: daySchema }).partial();
 
 export async function openTonight(
   shelf: Shelf,
   clock: Clock,
   closed: AbortSignal,
 ): Promise<Tonight> {
-  const checkIn = await shelf.document('checkIn', checkInSchema, {});
+  const schema = z.object({ checkIns: z.array(checkInSchema) });
+  const stored = await shelf.document('checkIns', schema, { checkIns: [] });
 
-  function current(): TonightState {
+  function getCurrentState(): TonightState {
     const night = nightOf(clock.now());
-    const { shopId, night: checkedIn } = checkIn.getState();
-    return { night, shopId: checkedIn === night ? shopId : undefined };
+    const latest = stored.getState().checkIns.at(-1);
+    return { night, shopId: latest && nightOf(latest.time) === night ? latest.shopId : undefined };
   }
 
-  const { setState, ...state } = createStore(current);
+  const { setState, ...state } = createStore(getCurrentState);
   let cancelTimer: Cancel | undefined;
   closed.addEventListener('abort', () => cancelTimer?.());
 
   function watchClock(): void {
     cancelTimer?.();
-    setState(current());
+    setState(getCurrentState());
     cancelTimer = clock.after(endOfNight(state.getState().night) - clock.now(), watchClock);
   }
 
-  async function moveTo(shopId: string | undefined): Promise<void> {
-    await checkIn.update(() => ({ shopId, night: nightOf(clock.now()) }));
-    setState(current());
+  async function addCheckIn(shopId: string | undefined): Promise<void> {
+    await stored.update(({ checkIns }) => ({
+      checkIns: [...checkIns, { time: clock.now(), shopId }].slice(-MAX_STORED_CHECK_INS),
+    }));
+    setState(getCurrentState());
   }
 
-  return { ...state, watchClock, checkIn: moveTo, checkOut: () => moveTo(undefined) };
+  return {
+    ...state,
+    watchClock,
+    checkIn: addCheckIn,
+    checkOut: () => addCheckIn(undefined),
+    findShopIdAt: (time) => findShopIdAt(stored.getState().checkIns, time),
+  };
 }

@@ -7,7 +7,7 @@ import { openShop } from './support/shops';
 const stored = async (phone: Phone) => JSON.stringify(await phone.storage());
 
 async function killOnceStored(phone: Phone, text: string) {
-  await expect.poll(() => stored(phone)).toContain(text);
+  await phone.waitUntilStored(text);
   await phone.relaunch();
 }
 
@@ -172,4 +172,21 @@ test('a full disk says so and keeps the form, which saves once there is room', a
   expect(await page.getByRole('alert').count()).toBe(0);
   await phone.relaunch();
   await expect(shown(page, '1 familiar face')).toBeVisible();
+});
+
+test('a profile draft opens on the nickname that was chosen since', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Me' }).tap();
+  await button(page, 'Edit profile').first().tap();
+  await field(page, 'Appearance').fill('緑のニット帽');
+  await killOnceStored(phone, '緑のニット帽');
+  await page.getByRole('tab', { name: 'Exchange' }).tap();
+  await field(page, 'Nickname').fill('はる');
+  await button(page, 'Save').tap();
+
+  await page.getByRole('tab', { name: 'People' }).tap();
+  await button(page, 'Continue').tap();
+  await expect(field(page, 'Appearance')).toHaveValue('緑のニット帽');
+  await expect(field(page, 'Nickname')).toHaveValue('はる');
 });

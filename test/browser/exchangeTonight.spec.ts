@@ -4,6 +4,8 @@ import { expect, test, type Account, type Phone } from './support';
 import { bookOf, openExchange, screenOf, someone } from './support/exchange';
 
 const AFTER_MIDNIGHT = '2027-01-08T01:30:00+09:00';
+// The server dates an exchange, so such tests use a time zone where no night is about to end.
+const timeZone = new Date().getUTCHours() < 12 ? 'Asia/Tokyo' : 'UTC';
 const twoShops = () => ({ shops: [aShop(), aShop({ name: 'Bar 月' })] });
 
 async function checkIn(phone: Phone, shop: RegExp) {
@@ -118,8 +120,6 @@ test('someone who scans my QR while I am checked in is added with tonight’s en
   openPhone,
   server,
 }) => {
-  // The server dates the exchange, so the phone goes to a zone where no night is about to end.
-  const timeZone = new Date().getUTCHours() < 12 ? 'Asia/Tokyo' : 'UTC';
   const phone = await openPhone({ timeZone, records: twoShops() });
   const screen = await checkIn(phone, /^酒場ABC/);
   await screen.tap(/^Show my QR/);
@@ -131,4 +131,36 @@ test('someone who scans my QR while I am checked in is added with tonight’s en
   await expect
     .poll(() => meetingsOf(phone.account))
     .toEqual({ ゆうじ: [expect.stringMatching(/^酒場ABC /)] });
+});
+
+test('someone who added me at the last shop was met there, though I have moved on', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone({ timeZone, records: twoShops() });
+  await checkIn(phone, /^酒場ABC/);
+  const peer = await someone(server, { nickname: 'みか' });
+  await peer.api.exchanges.create(phone.account.profile.shareId);
+  await phone.relaunch();
+  const screen = await checkIn(phone, /^Bar 月/);
+
+  await screen.tap('Add みか');
+  await screen.shows('Added みか, met at 酒場ABC');
+});
+
+test('a saved code that is entered again while checked in gets tonight’s encounter', async ({
+  openPhone,
+  server,
+}) => {
+  const { shareId } = (await someone(server, { nickname: 'みか' })).profile;
+  const phone = await openPhone({ time: AFTER_MIDNIGHT, records: twoShops() });
+  await phone.goOffline();
+  const screen = await openExchange(phone);
+  await screen.enterId(shareId);
+  await screen.tap('Done');
+  await phone.goOnline();
+
+  await checkIn(phone, /^酒場ABC/);
+  await screen.enterId(shareId);
+  await expect(phone.page.getByRole('switch', { name: 'Met tonight at 酒場ABC' })).toBeChecked();
 });

@@ -4,15 +4,12 @@ import { aFriend, aShop } from '../support/wireRecords';
 import { expect, test, type Phone } from './support';
 import { button, field, row, shown } from './support/people';
 
-const waitUntilStored = (phone: Phone, text: string) =>
-  expect.poll(async () => JSON.stringify(await phone.storage())).toContain(text);
-
 /** Uploads `changes` as another phone, then syncs `phone` until its storage contains `text`. */
 async function receiveChanges(phone: Phone, changes: Changes, text: string) {
   await phone.account.seed(changes);
   await phone.setForeground(false);
   await phone.setForeground(true);
-  await waitUntilStored(phone, text);
+  await phone.waitUntilStored(text);
 }
 
 test('saving a friend who was merged away meanwhile replaces nothing of the one that stays', async ({
@@ -96,7 +93,7 @@ test('a resumed draft of a memo has the lines that another phone added since', a
     { friends: [edit('friends', friend, since, Date.now())] },
     '別の電話から',
   );
-  await waitUntilStored(phone, '書きかけ');
+  await phone.waitUntilStored('書きかけ');
   await phone.relaunch();
 
   await button(page, 'Continue').tap();

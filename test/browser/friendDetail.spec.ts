@@ -147,7 +147,7 @@ test('what is typed about a friend whom another phone deletes meanwhile can stil
   await phone.account.seed({ friends: [edit('friends', friend, { deletedAt }, Date.now())] });
   await phone.setForeground(false);
   await phone.setForeground(true);
-  await expect.poll(async () => JSON.stringify(await phone.storage())).toContain(deletedAt);
+  await phone.waitUntilStored(deletedAt);
   await button(page, 'Save').tap();
   await expect(shown(page, 'This friend was deleted')).toBeVisible();
   await phone.expectAccessible();

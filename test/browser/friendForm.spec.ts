@@ -197,7 +197,7 @@ test('an edit that syncs in while the form is open isn’t undone by Save', asyn
   });
   await phone.setForeground(false);
   await phone.setForeground(true);
-  await expect.poll(async () => JSON.stringify(await phone.storage())).toContain('山が好き');
+  await phone.waitUntilStored('山が好き');
   await button(page, 'Save').tap();
   await expect(shown(page, '丸メガネ')).toBeVisible();
   await expect(shown(page, '山が好き')).toBeVisible();

@@ -233,3 +233,19 @@ test('an approximate location leads to settings, and is never saved with a shop'
   await phone.setForeground(true);
   await screen.shows(horoyoi.name);
 });
+
+test('a venue’s half-written form opens again after the position has drifted', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ position: SHINJUKU });
+  const screen = await openHereNow(phone);
+  await screen.tap(/^居酒屋 ほろよい提灯/);
+  await screen.field('Memo').fill('現金のみ');
+  await phone.waitUntilStored('現金のみ');
+  await phone.moveTo({ ...SHINJUKU, lat: SHINJUKU.lat + 0.00001 });
+  await phone.relaunch();
+
+  await openHereNow(phone);
+  await screen.tap(/^居酒屋 ほろよい提灯/);
+  await expect(screen.field('Memo')).toHaveValue('現金のみ');
+});

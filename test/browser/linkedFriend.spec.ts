@@ -1,6 +1,6 @@
 import { aFriend } from '../support/wireRecords';
 import { expect, test, type Server } from './support';
-import { publish } from './support/exchange';
+import { friendsOf, openExchange, publish } from './support/exchange';
 import { button, field, heading, row, shown } from './support/people';
 
 const keywords = ['建築士'];
@@ -87,4 +87,30 @@ test('deleting a linked friend offers Unlink, and with no signal deletes nothing
   await deleteAndUnlink();
   await expect(shown(page, /^No one yet/)).toBeVisible();
   expect(await links()).toEqual([]);
+});
+
+test('Not the same person restores what I typed, and lists the profile under Added you', async ({
+  openPhone,
+  server,
+}) => {
+  const { account } = await linkedPair(server);
+  const { page } = await openPhone({ account });
+  await row(page, 'Synced').tap();
+  for (const name of ['More', 'Not the same person', 'Separate']) await button(page, name).tap();
+
+  await expect(shown(page, '山の人')).toBeVisible();
+  await expect(shown(page, '建築士')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Exchange, 1' })).toBeVisible();
+});
+
+test('a profile that was merged into the wrong friend can be added from its preview', async ({
+  openPhone,
+  server,
+}) => {
+  const { account, peer } = await linkedPair(server);
+  const screen = await openExchange(await openPhone({ account }));
+  await screen.enterId(peer.profile.shareId);
+  for (const name of ['Not the same person', 'Separate', 'Add']) await screen.tap(name);
+
+  await expect.poll(() => friendsOf(account)).toHaveLength(2);
 });

@@ -258,3 +258,16 @@ test('About gives the version, the venue data’s credit and the privacy notice'
   await button(page, /^Privacy notice/).click();
   await expect(page.getByRole('heading', { name: 'Only on your phone' })).toBeVisible();
 });
+
+test('signing out with no signal warns that a field hidden just now is still public', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.goOffline();
+  await page.getByRole('tab', { name: 'Me' }).tap();
+  await page.getByRole('switch', { name: 'Reading' }).tap();
+  await button(page, 'Sign out').tap();
+
+  await expect(page.getByRole('dialog')).toContainText('any field you have just hidden');
+});

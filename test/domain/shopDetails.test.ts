@@ -66,8 +66,12 @@ describe('picking a venue', () => {
     expect(filledFrom(bare, { ...form, name: '焼鳥 とら' }).reading).toBe('とら');
   });
 
-  test('keeps nothing of the venue picked before', () => {
-    expect(filledFrom(bare, full, { picked: full })).toEqual({
+  test.each([
+    ['just now', { picked: full }],
+    ['before the shop was saved', { saved: full }],
+    ['in a draft', {}],
+  ])('keeps nothing of a venue that was picked %s', (_when, origins) => {
+    expect(filledFrom(bare, full, origins)).toEqual({
       name: '焼鳥とら',
       reading: '',
       address: '',

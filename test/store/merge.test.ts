@@ -137,3 +137,13 @@ test('a merged shop’s position goes with the chosen address', async () => {
     { id: targetId, address: '渋谷', lat: 35.65, phone: '03-0000-0123' },
   ]);
 });
+
+test('merging a restored friend again doesn’t repeat their memo', async () => {
+  const phone = await signedInPhone(server);
+  const targetId = await phone.addFriend({ memo: '一軒目' });
+  const sourceId = await phone.addFriend({ memo: '二軒目' });
+  await mergeFriends(phone, sourceId, targetId);
+  await phone.account.records.restore('friends', sourceId);
+  await mergeFriends(phone, sourceId, targetId);
+  expect(phone.book.person(targetId)!.memo).toBe('一軒目\n二軒目');
+});

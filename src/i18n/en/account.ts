@@ -26,6 +26,8 @@ export const account = {
     title: 'Sign out',
     question: 'Sign out?',
     kept: 'Birthday reminders stop, and signing in again needs a connection. This phone keeps its copy unless you erase it.',
+    unsentProfile:
+      'Your profile changes haven’t been sent. Until you sign in again, others see it as it was, including any field you have just hidden.',
     andErase: 'Sign out and erase…',
   },
   copy: {

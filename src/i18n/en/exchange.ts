@@ -112,6 +112,13 @@ export const exchange = {
     consequence: `${ENDS_FOR_BOTH} Your record of them stays.`,
     done: 'Unlinked',
   },
+  detach: {
+    title: 'Not the same person',
+    question: (name: string): string => `Separate ${name} from this profile?`,
+    consequence:
+      'Their record goes back to what you typed, and keeps its memos and encounters. The profile can then be added as someone else.',
+    confirm: 'Separate',
+  },
   kept: {
     title: 'Saved codes',
     status: {

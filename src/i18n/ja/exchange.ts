@@ -117,6 +117,13 @@ export const exchange: Strings['exchange'] = {
     consequence: `${ENDS_FOR_BOTH}あなたの記録はそのまま残ります。`,
     done: '連携を解除しました',
   },
+  detach: {
+    title: '別の人だった',
+    question: (name) => `「${name}」とこのプロフィールを切り離しますか？`,
+    consequence:
+      '自分で入力した内容に戻ります。メモや会った記録は残ります。プロフィールは別の人として追加できます。',
+    confirm: '切り離す',
+  },
   kept: {
     title: '保存したコード',
     status: {

@@ -159,6 +159,10 @@ export class Phone {
     return Object.fromEntries([...stored, ...local]);
   }
 
+  async waitUntilStored(text: string): Promise<void> {
+    await expect.poll(async () => JSON.stringify(await this.storage())).toContain(text);
+  }
+
   async pendingReminders(): Promise<Reminder[]> {
     const stored = await this.page.evaluate((key) => localStorage.getItem(key), PENDING_REMINDERS);
     return JSON.parse(stored ?? '[]') as Reminder[];

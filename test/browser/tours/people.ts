@@ -17,6 +17,11 @@ export const tourPeople: Tour = async function* ({ strings, ...app }) {
   await app.tapRow('岳さん');
   await app.waitForText(people.detail.lastSeen);
   yield 'friend-detail';
+  await app.tapButton(actions.more);
+  await app.tapButton(strings.exchange.detach.title);
+  await app.waitForText(strings.exchange.detach.consequence);
+  yield 'detach-sheet';
+  await app.closeSheet();
   await app.tapButton(forms.hiddenMemo.show);
   await app.waitForText(forms.hiddenMemo.none);
   yield 'friend-hidden-memo';

@@ -58,7 +58,9 @@ export default function KeptCodesCard(): ReactElement | null {
             title={title}
             subtitle={occasionOf(code)}
             detail={words.status[status]}
-            onPress={() => navigation.navigate('CodePreview', { shareId, kind })}
+            onPress={() =>
+              navigation.navigate('CodePreview', { shareId, kind, fromSavedCodes: true })
+            }
             control={
               <IconButton
                 variant="bare"

@@ -18,7 +18,7 @@ export interface ExchangeParams {
   ShareShop: { id: string };
   Scan: undefined;
   EnterId: undefined;
-  CodePreview: ShareCode;
+  CodePreview: ShareCode & { fromSavedCodes?: boolean };
   AddedYou: { profileId: string };
   MergeSharedShop: { shareId: string; shop: SharedShop; targetId: string };
 }

@@ -7,6 +7,7 @@ import type { LinkedProfile } from '../../../../domain/wire/exchange';
 import { useToast } from '../../../components/ui';
 import { useAccount } from '../../../context/AppContext';
 import { useStrings } from '../../../context/LanguageContext';
+import { useBook } from '../../../hooks/useBook';
 import { useEndExchange } from '../../../hooks/useEndExchange';
 import { useTonight } from '../../../hooks/useTonight';
 import { dotted } from '../../../i18n/dotted';
@@ -20,7 +21,7 @@ interface Newcomer {
   /** When they added the user, and where if that is known. */
   occasion: string;
   night: string;
-  /** Only someone who added the user tonight was met where the user is now. */
+  /** The shop that the user was checked in at when they were added, if any. */
   meeting: Meeting | undefined;
   lookAlikes: Person[];
   preview(): void;
@@ -38,7 +39,8 @@ export function useNewcomer(profile: LinkedProfile): Newcomer {
   } = useStrings();
   const words = exchange.addedYou;
   const navigation = useNavigation<StackNavigation>();
-  const { links } = useAccount();
+  const account = useAccount();
+  const book = useBook();
   const tonight = useTonight();
   const endExchange = useEndExchange('remove');
   const toast = useToast();
@@ -46,7 +48,8 @@ export function useNewcomer(profile: LinkedProfile): Newcomer {
   const { id, nickname } = profile;
   const linkedAt = Date.parse(profile.linkedAt);
   const night = nightOf(linkedAt);
-  const { meeting, shop } = night === tonight.night ? tonight : {};
+  const shop = book.shop(account.tonight.findShopIdAt(linkedAt) ?? '');
+  const meeting = shop && { shopId: shop.id, date: night };
   const recent = [words.when.tonight, words.when.lastNight][daysBetween(night, tonight.night)];
   const afterDark = linkedAt >= localDate(night, DUSK).getTime();
   const when = recent && afterDark ? words.at(recent, timeAt(linkedAt)) : dates.instant(linkedAt);
@@ -61,7 +64,7 @@ export function useNewcomer(profile: LinkedProfile): Newcomer {
     preview,
     async add() {
       if (!nickname) return preview();
-      await links.befriend(profile, { meeting });
+      await account.links.befriend(profile, { meeting });
       toast(
         shop ? exchange.preview.addedAt(nickname, shop.name) : exchange.preview.added(nickname),
       );

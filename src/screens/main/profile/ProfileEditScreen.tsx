@@ -15,6 +15,7 @@ export default function ProfileEditScreen({
   const { profile } = useAccount();
   const { traits, visibleFields } = useMyProfile();
   const { form, submit } = useRecordForm({
+    id: 'profile',
     schema: traitsSchema,
     initial: traits,
     save: ({ values, before }) => profile.save(values, before),

@@ -20,7 +20,7 @@ export default function CodePreviewScreen({
   navigation,
   route,
 }: ScreenProps<'CodePreview'>): ReactElement {
-  const { shareId } = route.params;
+  const { shareId, fromSavedCodes } = route.params;
   const strings = useStrings();
   const words = strings.exchange.preview;
   const book = useBook();
@@ -33,13 +33,15 @@ export default function CodePreviewScreen({
 
   if (found?.kind === 'shop') return <ShopPreview shareId={shareId} shop={found.shop} />;
   if (found?.kind === 'profile') {
-    const shop = kept ? book.shop(kept.shopId ?? '') : tonight.shop;
+    // A saved code that is scanned again while checked in is tonight's meeting.
+    const savedCode = fromSavedCodes || !tonight.shop ? kept : undefined;
+    const shop = savedCode ? book.shop(savedCode.shopId ?? '') : tonight.shop;
     return (
       <ProfilePreview
         profile={found.profile}
         shareId={shareId}
         subtitle={subtitle}
-        night={(kept ?? tonight).night}
+        night={(savedCode ?? tonight).night}
         shopId={shop?.id}
       />
     );

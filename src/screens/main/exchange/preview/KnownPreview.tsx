@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Person } from '../../../../../domain/book/filing';
 import { encounterAt } from '../../../../../domain/edits';
+import { canDetachProfile } from '../../../../../domain/published';
 import { Banner, Button } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
 import { useBook } from '../../../../hooks/useBook';
+import { useDetachProfile } from '../../../../hooks/useDetachProfile';
 import ProfileCard from '../../profile/ProfileCard';
 import PreviewPage from './PreviewPage';
 import type { PreviewProps } from './ProfilePreview';
@@ -14,6 +16,7 @@ import { useFinish } from './useFinish';
 
 interface Props extends PreviewProps {
   person: Person;
+  onDetached(): void;
 }
 
 /** A profile that one of the user's friends follows, or did until the exchange ended. */
@@ -25,13 +28,15 @@ export default function KnownPreview({
   linked,
   meeting,
   meetingCard,
+  onDetached,
 }: Props): ReactElement {
-  const words = useStrings().exchange.preview;
+  const { detach, preview: words } = useStrings().exchange;
   const { records } = useAccount();
   const book = useBook();
   const befriend = useBefriend(profile, shareId);
   const finish = useFinish(shareId);
-  const { id, nickname } = person;
+  const detachProfile = useDetachProfile();
+  const { id, nickname, friend } = person;
   const metAgain = meeting && !encounterAt(book, id, meeting);
 
   async function open(): Promise<void> {
@@ -64,6 +69,13 @@ export default function KnownPreview({
       )}
       <ProfileCard traits={profile} />
       {meetingCard}
+      {canDetachProfile(friend) && (
+        <Button
+          variant="secondary"
+          title={detach.title}
+          onPress={async () => (await detachProfile(friend)) && onDetached()}
+        />
+      )}
     </PreviewPage>
   );
 }

@@ -28,7 +28,7 @@ export default function ProfilePreview({ night, shopId, ...given }: Props): Reac
   const { links, notebook } = useAccount();
   const { id } = given.profile;
   // As they were on opening, so that the page doesn't turn into "already added" as it leaves.
-  const [known] = useState(() => notebook.getState().book.personLinkedTo(id));
+  const [known, setKnown] = useState(() => notebook.getState().book.personLinkedTo(id));
   const [linked] = useState(() => links.getState().profiles.has(id));
   const [meeting, setMeeting] = useState<Meeting | null>(shopId ? { shopId, date: night } : null);
 
@@ -38,5 +38,6 @@ export default function ProfilePreview({ night, shopId, ...given }: Props): Reac
     meeting: meeting ?? undefined,
     meetingCard: <MeetingCard value={meeting} night={night} onChange={setMeeting} />,
   };
-  return known ? <KnownPreview {...props} person={known} /> : <StrangerPreview {...props} />;
+  if (!known) return <StrangerPreview {...props} />;
+  return <KnownPreview {...props} person={known} onDetached={() => setKnown(undefined)} />;
 }

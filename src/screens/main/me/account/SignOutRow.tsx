@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { hasUnsent } from '../../../../../domain/myProfile';
 import { ListRow, useConfirm } from '../../../../components/ui';
 import { useAccount, useStores } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
@@ -13,9 +14,14 @@ export default function SignOutRow(): ReactElement {
   const confirmErase = useConfirmErase();
 
   async function signOut(): Promise<void> {
+    const { profile } = account;
+    // A field that was hidden on this phone only would stay public until the next sign-in.
+    if (hasUnsent(profile.getState())) await Promise.allSettled([profile.sync()]);
     const choice = await confirm({
       title: words.question,
-      message: words.kept,
+      message: hasUnsent(profile.getState())
+        ? `${words.unsentProfile}\n\n${words.kept}`
+        : words.kept,
       choices: [
         { value: 'keep', title: words.title },
         { value: 'erase', title: words.andErase, variant: 'danger' },

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Person } from '../../../../../domain/book/filing';
+import { canDetachProfile } from '../../../../../domain/published';
 import { useConfirm, useMenu, useToast, type MenuItem } from '../../../../components/ui';
 import { useAccount } from '../../../../context/AppContext';
 import { useStrings } from '../../../../context/LanguageContext';
+import { useDetachProfile } from '../../../../hooks/useDetachProfile';
 import { useEndExchange } from '../../../../hooks/useEndExchange';
 import { useSynced } from '../../../../hooks/useSynced';
 import type { StackNavigation } from '../../../../navigation/types';
@@ -15,6 +17,7 @@ export function useFriendMenu({ id, nickname, friend }: Person): () => void {
   const confirm = useConfirm();
   const toast = useToast();
   const endExchange = useEndExchange();
+  const detachProfile = useDetachProfile();
   const profileId = useSynced(friend) ? friend.linkedProfileId : undefined;
 
   async function remove(): Promise<void> {
@@ -42,12 +45,18 @@ export function useFriendMenu({ id, nickname, friend }: Person): () => void {
     icon: 'unlink-outline',
     onPress: () => endExchange(linked, nickname),
   });
+  const detachItem: MenuItem = {
+    title: exchange.detach.title,
+    icon: 'git-branch-outline',
+    onPress: () => detachProfile(friend),
+  };
   const items: MenuItem[] = [
     {
       title: actions.mergeWith,
       icon: 'git-merge-outline',
       onPress: () => navigation.navigate('MergeTarget', { kind: 'friends', sourceId: id }),
     },
+    ...(canDetachProfile(friend) ? [detachItem] : []),
     ...(profileId ? [unlink(profileId)] : []),
     { title: actions.delete, icon: 'trash-outline', danger: true, onPress: remove },
   ];

@@ -42,7 +42,12 @@ export default function ShopNameFields({ form, id, saved, start, onKnown }: Prop
 
   function fill(venue: Venue): void {
     const { lat, lng, placeId, ...typed } = form.getValues();
-    const values = { ...typed, lat: lat ?? undefined, lng: lng ?? undefined };
+    const values = {
+      ...typed,
+      lat: lat ?? undefined,
+      lng: lng ?? undefined,
+      placeId: placeId ?? undefined,
+    };
     const filled = filledFrom(venue, values, { saved, picked });
     for (const field of VENUE_FIELDS) form.setValue(field, filled[field] ?? null);
     form.clearErrors(VENUE_FIELDS);
