@@ -1,10 +1,22 @@
+import express from 'express';
 import { z } from 'zod';
 
 export const databaseUrlSchema = z
   .string('is needed, such as postgres://user:password@host:5432/najimi')
-  .regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+  .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+  .refine(URL.canParse, 'must be a URL. Percent-encode any # / ? or @ in the password.');
 
 const PORT_PROBLEM = 'must be a port number';
+
+/** Express throws for a string that isn't a list of addresses, "true" included. */
+function isValidTrustProxy(value: number | string): boolean {
+  try {
+    express().set('trust proxy', value);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
@@ -28,11 +40,8 @@ export const settingsSchema = z.object({
   // Trusting every hop would let a caller choose the address that its limits are counted for.
   TRUST_PROXY: z
     .string()
-    .refine(
-      (value) => !/^(true|false)$/i.test(value),
-      'must be the number of proxies, or their addresses',
-    )
     .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
+    .refine(isValidTrustProxy, 'must be the number of proxies, or their addresses')
     .default(0),
 });
 

@@ -4,6 +4,7 @@ import type { SignInReply } from '../../domain/wire/auth';
 import type { Services } from '../context';
 import { inTransaction, type Queries } from '../db/database';
 import { sessions } from '../db/schema/auth';
+import { exportLinks } from '../db/schema/exportLinks';
 import { ensureProfile } from '../profiles/ownProfile';
 import { hashOf, newSecret } from '../secrets';
 import { lockUser } from './users';
@@ -56,4 +57,6 @@ export async function endOtherSessions(
   await db
     .delete(sessions)
     .where(and(eq(sessions.userId, kept.userId), ne(sessions.tokenHash, kept.tokenHash)));
+  // One of those sessions may have created an export link, which needs no token.
+  await db.delete(exportLinks).where(eq(exportLinks.userId, kept.userId));
 }

@@ -162,6 +162,13 @@ describe('export', () => {
     expect((await download(url)).text).toContain('This link has expired');
   });
 
+  test('a link dies when the phone that made it is signed out by another', async () => {
+    const mine = await server.newSession();
+    const { url } = await (await server.newSession(mine.email)).api.account.exportLink();
+    await mine.api.account.signOutOthers();
+    expect((await download(url)).status).toBe(404);
+  });
+
   test('a link dies after five minutes, or when another is made', async () => {
     const { account } = (await server.newSession()).api;
     const [older, newer] = [await account.exportLink(), await account.exportLink()];

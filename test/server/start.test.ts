@@ -37,6 +37,8 @@ describe('starting the server', () => {
   test.each([
     ['PORT', 'abc'],
     ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', 'yes'],
+    ['DATABASE_URL', 'postgres://user:pass#word@localhost/najimi'],
     ['SMTP_URL', 'mail.example.com'],
     ['PUBLIC_URL', 'api.example.com'],
   ])('%s=%s is refused by name', (name, value) => {
