@@ -1,5 +1,3 @@
-import { constants } from 'node:zlib';
-import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { APP_RETURN_URL } from '../domain/appIdentity';
@@ -9,6 +7,7 @@ import { authRouter } from './auth/router';
 import type { Context, Services } from './context';
 import { exchangesRouter } from './exchanges/router';
 import { healthRouter } from './health';
+import { compressReply } from './http/compressReply';
 import { errorReplies } from './http/errorReplies';
 import { notFound } from './http/errors';
 import { jsonBodies } from './http/jsonBodies';
@@ -42,13 +41,6 @@ const ROUTERS = [
   venuesRouter,
 ];
 
-/** Replies are made afresh each time, and the fastest levels already save most of the bytes. */
-const FAST_COMPRESSION = {
-  level: constants.Z_BEST_SPEED,
-  chunkSize: 256 * 1024,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-};
-
 export function createApp({
   limits,
   log = silentLog,
@@ -67,14 +59,14 @@ export function createApp({
 
   const app = express();
   app.disable('etag');
-  app.use(requestLog(log), helmet(), compression(FAST_COMPRESSION));
+  app.use(requestLog(log), helmet());
   app.use((_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  // Sync's bodies are large, so it decodes them itself, once it knows who is asking.
+  // Sync decodes its large bodies after authenticating, and compresses only replies with records.
   app.use(syncRouter(context));
-  app.use(jsonBodies(services.limits));
+  app.use(compressReply, jsonBodies(services.limits));
   app.use(ROUTERS.map((router) => router(context)));
   app.use(() => {
     throw notFound('There is no such route.');

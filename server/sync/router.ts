@@ -1,8 +1,10 @@
+import { promisify } from 'node:util';
 import { Router } from 'express';
 import { KINDS } from '../../domain/records';
 import { resetReply } from '../../domain/serving/reset';
 import { syncEnvelopeSchema, type SyncReply } from '../../domain/wire/sync';
 import type { Context } from '../context';
+import { compressReply } from '../http/compressReply';
 import { HttpError } from '../http/errors';
 import { decodeJson, receiveJson } from '../http/jsonBodies';
 import { parse } from '../http/parse';
@@ -41,6 +43,8 @@ export function syncRouter(context: Context): Router {
     for (const { kind, record, version } of winners) {
       if (version <= cursor.position) page.lists[kind].unshift(JSON.stringify(record));
     }
+    // Most replies are empty pages, for which the middleware is only overhead.
+    if (!isUpToDate) await promisify(compressReply)(request, response);
     response.type('json').end(
       replyJson(page.lists, {
         cursor: formatCursor(page.cursor),
