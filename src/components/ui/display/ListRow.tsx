@@ -66,17 +66,24 @@ export default function ListRow({
   const large = useLargeText();
   const clippedLines = large ? 2 : 1;
   const lines = clipped ? clippedLines : undefined;
+  const titleText = (
+    <Text preset="strong" tone={tone} numberOfLines={lines}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {!large && avatar !== undefined && <Avatar name={avatar} />}
       {!large && icon && <IconWell icon={icon} tint={tint} />}
       <View style={styles.words}>
-        <View style={[styles.titleLine, large && styles.wrapping]}>
-          <Text preset="strong" tone={tone} numberOfLines={lines}>
-            {title}
-          </Text>
-          {badge ? <Badge title={badge} /> : null}
-        </View>
+        {badge ? (
+          <View style={[styles.titleLine, large && styles.wrapping]}>
+            {titleText}
+            <Badge title={badge} />
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text preset="small" tone="secondary" numberOfLines={lines}>
             {subtitle}

@@ -21,9 +21,9 @@ export default function Text({
     <NativeText
       maxFontSizeMultiplier={maxTextScales[preset]}
       style={[
-        presets[language][preset],
+        presetStyles[language][preset],
         styles.text,
-        { color: tones[tone] },
+        toneStyles[tone],
         centered && styles.centered,
         style,
       ]}
@@ -31,6 +31,12 @@ export default function Text({
     />
   );
 }
+
+const presetStyles = { en: StyleSheet.create(presets.en), ja: StyleSheet.create(presets.ja) };
+
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, { color }])),
+);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },

@@ -13,39 +13,50 @@ import PersonRow from '../PersonRow';
 import Notices from './Notices';
 import UpcomingBirthdays from './UpcomingBirthdays';
 
-/** The room that lets the last header reach the top is an entry: FlashList won't jump into a footer. */
-type Entry = Person | IndexRow | 'room';
+/** The spacer lets the last header reach the top. FlashList won't scroll into a footer for that. */
+type Entry = Person | IndexRow | 'spacer';
 
-const keyOf = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
+/**
+ * FlashList assumes 200 pt a row until it has measured some. Withholding the rest until then gives
+ * them accurate offsets, so an index jump doesn't have to correct itself.
+ */
+const INITIAL_ENTRY_COUNT = 20;
 
-function typeOf(entry: Entry): string {
+const getEntryKey = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
+
+function getEntryType(entry: Entry): string {
   if (typeof entry !== 'string') return 'person';
-  return entry === 'room' ? entry : 'header';
+  return entry === 'spacer' ? entry : 'header';
 }
 
 export default memo(function ByKana(): ReactElement {
   const { index: words } = useStrings().people;
   const people = usePeople();
   const sections = useMemo(() => kanaSections(people), [people]);
-  const entries = useMemo((): Entry[] => [...sections.entries, 'room'], [sections]);
+  const [isMeasured, setIsMeasured] = useState(false);
+  const entries = useMemo(
+    (): Entry[] =>
+      isMeasured ? [...sections.entries, 'spacer'] : sections.entries.slice(0, INITIAL_ENTRY_COUNT),
+    [isMeasured, sections],
+  );
   const list = useRef<FlashListRef<Entry>>(null);
   const [height, setHeight] = useState(0);
   const [topRow, setTopRow] = useState<IndexRow>('あ');
 
-  const lastRows = sections.entries.length - Math.max(...sections.starts.values()) - 1;
-  const room = Math.max(sizes.row, height - lastRows * sizes.row - sizes.band);
-  const titleOf = useCallback((row: IndexRow) => (row === 'other' ? words.other : row), [words]);
+  const lastSectionSize = sections.entries.length - Math.max(...sections.starts.values()) - 1;
+  const spacerHeight = Math.max(sizes.row, height - lastSectionSize * sizes.row - sizes.band);
+  const getTitle = useCallback((row: IndexRow) => (row === 'other' ? words.other : row), [words]);
 
-  const drawEntry = useCallback<ListRenderItem<Entry>>(
+  const renderEntry = useCallback<ListRenderItem<Entry>>(
     ({ item }) => {
-      if (item === 'room') return <View style={{ height: room }} />;
+      if (item === 'spacer') return <View style={{ height: spacerHeight }} />;
       return typeof item === 'string' ? (
-        <SectionBand title={titleOf(item)} />
+        <SectionBand title={getTitle(item)} />
       ) : (
         <PersonRow person={item} />
       );
     },
-    [room, titleOf],
+    [spacerHeight, getTitle],
   );
   const header = useMemo(
     () => (
@@ -62,13 +73,13 @@ export default memo(function ByKana(): ReactElement {
     if (index !== undefined) void list.current?.scrollToIndex({ index, animated: false });
   }
 
-  function followScroll(offset: number): void {
+  function updateTopRow(offset: number): void {
     if (!list.current) return;
     const first = list.current.getFirstVisibleIndex();
     const { y = Infinity } = list.current.getLayout(first + 1) ?? {};
-    // After a jump, rounding can leave a sliver of the row above in view.
-    const sliver = y + list.current.getFirstItemOffset() - offset < sizes.band;
-    const entry = sections.entries[sliver ? first + 1 : first];
+    // After a jump, rounding can leave a few points of the previous row in view.
+    const isFirstAlmostHidden = y + list.current.getFirstItemOffset() - offset < sizes.band;
+    const entry = sections.entries[isFirstAlmostHidden ? first + 1 : first];
     if (entry) setTopRow(typeof entry === 'string' ? entry : entry.row);
   }
 
@@ -81,18 +92,19 @@ export default memo(function ByKana(): ReactElement {
       <RecordList
         ref={list}
         data={entries}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={drawEntry}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        renderItem={renderEntry}
         ListHeaderComponent={header}
         showsVerticalScrollIndicator={false}
-        onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
+        onLoad={() => setIsMeasured(true)}
+        onScroll={({ nativeEvent }) => updateTopRow(nativeEvent.contentOffset.y)}
       />
       <IndexRail
         entries={INDEX_ROWS.map((row) => ({
           value: row,
           mark: row === 'other' ? words.otherMark : row,
-          label: words.jumpTo(titleOf(row)),
+          label: words.jumpTo(getTitle(row)),
           empty: !sections.starts.has(row),
         }))}
         current={nearestRow(sections, topRow)}
