@@ -29,7 +29,8 @@ for (const device of DEVICES) {
     }, testInfo) => {
       const session =
         tour === tourSignIn ? { signedIn: false } : { account: await server.showcase() };
-      const phone = await openPhone({ ...device, ...session });
+      // A reminder that fired at 09:00 would cover the screen.
+      const phone = await openPhone({ ...device, ...session, switches: ['denyNotifications'] });
       for await (const screen of tour(createTourDriver(phone, server, device.language))) {
         await test.step(screen, () => phone.expectAccessible());
         await phone.page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });

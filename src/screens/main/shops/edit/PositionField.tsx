@@ -12,7 +12,7 @@ interface Props {
   form: ShopForm;
   /** Where the user was when the form opened. */
   here: Position | undefined;
-  /** Takes the position without being asked, as soon as there is one. */
+  /** Sets `lat` and `lng` automatically when a location fix arrives. */
   awaited: boolean | undefined;
 }
 
