@@ -1,9 +1,9 @@
 import { unionChips } from './chips';
 import { NOT_DELETED } from './deletion';
-import type { Edit } from './edits';
+import { changedFields, type Edit } from './edits';
 import { CHIP_TRAITS, TRAITS, shopInputSchema, type FriendInput, type ShopInput } from './fields';
 import { filledTraits, notedTraits, overridePublished, shownValues } from './published';
-import { fieldOf, type Patch } from './reconcile';
+import { fieldOf } from './reconcile';
 import { CARRIED_FIELDS, type Friend, type MergeKind, type Shop } from './records';
 import { isBlank, sameValue } from './text';
 
@@ -108,17 +108,6 @@ export function linksDiffer(a: Friend, b: Friend, hasEnded: HasEnded): boolean {
   );
 }
 
-/** Leaves unchanged fields unstamped, so that another phone's edit to one of them survives. */
-function pickChangedFields<K extends MergeKind>(
-  record: Patch<K>,
-  mergedValues: Patch<K>,
-): Patch<K> {
-  const current: Record<string, unknown> = record;
-  return Object.fromEntries(
-    Object.entries(mergedValues).filter(([field, value]) => !sameValue(current[field], value)),
-  ) as Patch<K>;
-}
-
 export function stampsToCarry(kind: MergeKind, source: Friend | Shop): Record<string, string> {
   return Object.fromEntries(
     CARRIED_FIELDS[kind].map((field) => [field, fieldOf(source, field).stamp]),
@@ -132,6 +121,7 @@ function foldInto(kind: MergeKind, source: Friend | Shop, mergedInto: string, no
 }
 
 // The target is written first: a merge cut short leaves a duplicate, never a loss.
+// Only its changed fields are stamped, so another phone's edit to any other field survives.
 
 export function friendMergeEdits(
   target: Friend,
@@ -168,14 +158,18 @@ export function friendMergeEdits(
     memo: values.memo,
   };
   return [
-    { kind: 'friends', id: target.id, patch: pickChangedFields<'friends'>(target, mergedValues) },
+    {
+      kind: 'friends',
+      id: target.id,
+      patch: changedFields(target, { ...target, ...mergedValues }),
+    },
     foldInto('friends', source, target.id, now),
   ];
 }
 
 export function shopMergeEdits(target: Shop, source: Shop, values: ShopInput, now: number): Edit[] {
   return [
-    { kind: 'shops', id: target.id, patch: pickChangedFields<'shops'>(target, values) },
+    { kind: 'shops', id: target.id, patch: changedFields(target, { ...target, ...values }) },
     foldInto('shops', source, target.id, now),
   ];
 }

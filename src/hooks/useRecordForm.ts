@@ -98,7 +98,6 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
     return {
       id,
       draftId: draft?.id ?? random.uuid(),
-      isResumed: draft !== undefined,
       before,
       route: { name, params: routeParams },
       baseValues: { ...before, hiddenMemo: hiddenMemos.read(id), ...draft?.baseValues },
@@ -131,7 +130,6 @@ export function useRecordForm<Typed extends FieldValues, Parsed extends Typed>({
   }
 
   const onMount = useEffectEvent(() => {
-    if (!mounted.isResumed) return;
     if (!isDirty) return void discardDraft();
     mergeConcurrentEdits();
     toast(forms.restored);
